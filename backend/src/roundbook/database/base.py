@@ -1,0 +1,93 @@
+"""The declarative base, the session, and the columns and constraints of every synced table."""
+
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+from typing import Annotated, Any, ClassVar, Self
+from uuid import UUID
+
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import (
+    BigInteger,
+    DateTime,
+    Enum,
+    ForeignKeyConstraint,
+    Index,
+    MetaData,
+    Numeric,
+    Select,
+    Text,
+    Uuid,
+    literal_column,
+    select,
+    text,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+
+JsonObject = dict[str, Any]
+MinorUnits = Annotated[int, mapped_column(BigInteger)]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        Decimal: Numeric,
+        JsonObject: JSONB(none_as_null=True),
+        list[JsonObject]: JSONB(none_as_null=True),
+        list[UUID]: ARRAY(Uuid),
+        list[str]: ARRAY(Text),
+        StrEnum: Enum(
+            StrEnum,
+            native_enum=False,
+            length=32,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+db = SQLAlchemy(model_class=Base, session_options={"expire_on_commit": False})
+
+
+class SyncedRow(Base):
+    """A row that devices replicate. `seq` is its position in the organisation's change feed."""
+
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-3)
+    org_id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-2)
+    seq: Mapped[int] = mapped_column(BigInteger, sort_order=-1)
+
+    @classmethod
+    def select_in_organisation(cls, org_id: UUID) -> Select[tuple[Self]]:
+        """Select this table's rows of `org_id`, with the feed index available to the planner."""
+        return select(cls).where(cls.org_id == org_id, cls.seq > literal_column("0"))
+
+
+def build_feed_index(table_name: str) -> Index:
+    """Index the change feed.
+
+    The index is partial so that only queries that repeat its predicate can use it. Otherwise the
+    planner prefers it to the primary key for an organisation that is absent from the statistics.
+    """
+    return Index(f"ix_{table_name}_feed", "org_id", "seq", postgresql_where=text("seq > 0"))
+
+
+def build_reference(column_name: str, table_name: str) -> ForeignKeyConstraint:
+    """Reference a row of the same organisation. Deferred, so flush order does not matter."""
+    return ForeignKeyConstraint(
+        [column_name, "org_id"],
+        [f"{table_name}.id", f"{table_name}.org_id"],
+        deferrable=True,
+        initially="DEFERRED",
+    )

@@ -1,0 +1,3 @@
+export function ReadingTrendsSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StarterChecklistsButton() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EquipmentPlanCard() {
+  return null;
+}

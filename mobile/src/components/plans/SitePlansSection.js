@@ -1,0 +1,3 @@
+export function SitePlansSection() {
+  return null;
+}

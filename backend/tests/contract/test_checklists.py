@@ -1,0 +1,35 @@
+import json
+from dataclasses import asdict
+from datetime import UTC, datetime
+from pathlib import Path
+from uuid import uuid4
+
+import pytest
+
+from roundbook.database.models import ChecklistAnswer
+from roundbook.domain.checklists import Checklist, find_blockers, get_current_answers, get_outcome
+
+CASES = json.loads((Path(__file__).parents[3] / "contract" / "checklists.json").read_text())
+
+
+def build_checklist(case):
+    """A case lists its answers from oldest to latest."""
+    answers = [
+        ChecklistAnswer(id=uuid4(), answered_at=datetime.fromtimestamp(index, UTC), **answer)
+        for index, answer in enumerate(case["answers"])
+    ]
+    inspection = case.get("inspection", {})
+    return Checklist(
+        outcome=inspection.get("outcome"),
+        note=inspection.get("note"),
+        items=case["items"],
+        current_answers=get_current_answers(reversed(answers)),
+    )
+
+
+@pytest.mark.parametrize("case", CASES, ids=lambda case: case["name"])
+def test_outcome_and_blockers_match_vector(case):
+    checklist = build_checklist(case)
+
+    assert get_outcome(checklist) == case["outcome"]
+    assert [asdict(blocker) for blocker in find_blockers(checklist)] == case["blockers"]

@@ -1,0 +1,19 @@
+import json
+from pathlib import Path
+
+import pytest
+
+from roundbook.domain import derived_ids
+
+CASES = json.loads((Path(__file__).parents[3] / "contract" / "derived-ids.json").read_text())
+DERIVE_FUNCTIONS = {
+    "intervention": derived_ids.derive_intervention_id,
+    "inspection": derived_ids.derive_inspection_id,
+    "invoice": derived_ids.derive_invoice_id,
+    "defect": derived_ids.derive_defect_id,
+}
+
+
+@pytest.mark.parametrize("case", CASES, ids=lambda case: case["kind"])
+def test_derived_id_matches_vector(case):
+    assert str(DERIVE_FUNCTIONS[case["kind"]](*case["arguments"])) == case["expected"]

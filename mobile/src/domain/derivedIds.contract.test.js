@@ -1,0 +1,18 @@
+import cases from "../../../contract/derived-ids.json";
+import {
+  deriveDefectId,
+  deriveInspectionId,
+  deriveInterventionId,
+  deriveInvoiceId,
+} from "./derivedIds";
+
+const DERIVE_FUNCTIONS = {
+  intervention: deriveInterventionId,
+  inspection: deriveInspectionId,
+  invoice: deriveInvoiceId,
+  defect: deriveDefectId,
+};
+
+test.each(cases)("derives the $kind id $expected", (testCase) => {
+  expect(DERIVE_FUNCTIONS[testCase.kind](...testCase.arguments)).toBe(testCase.expected);
+});

@@ -11,6 +11,7 @@ DERIVE_FUNCTIONS = {
     "inspection": derived_ids.derive_inspection_id,
     "invoice": derived_ids.derive_invoice_id,
     "defect": derived_ids.derive_defect_id,
+    "equipment_deadline": derived_ids.derive_equipment_deadline_id,
 }
 
 

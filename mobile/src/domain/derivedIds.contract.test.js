@@ -1,6 +1,7 @@
 import cases from "../../../contract/derived-ids.json";
 import {
   deriveDefectId,
+  deriveEquipmentDeadlineId,
   deriveInspectionId,
   deriveInterventionId,
   deriveInvoiceId,
@@ -11,6 +12,7 @@ const DERIVE_FUNCTIONS = {
   inspection: deriveInspectionId,
   invoice: deriveInvoiceId,
   defect: deriveDefectId,
+  equipment_deadline: deriveEquipmentDeadlineId,
 };
 
 test.each(cases)("derives the $kind id $expected", (testCase) => {

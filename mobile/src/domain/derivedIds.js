@@ -23,3 +23,8 @@ export function deriveInvoiceId(reportId) {
 export function deriveDefectId(inspectionId) {
   return deriveId("defect", inspectionId);
 }
+
+/** The id of the deadline that new equipment gets from its template's `default_deadlines[index]`. */
+export function deriveEquipmentDeadlineId(equipmentId, index) {
+  return deriveId("equipment_deadline", equipmentId, index);
+}

@@ -20,3 +20,8 @@ def derive_invoice_id(report_id: UUID) -> UUID:
 def derive_defect_id(inspection_id: UUID) -> UUID:
     """Return the id of the defect that signing raises for a failed inspection."""
     return uuid5(NAMESPACE, f"defect:{inspection_id}")
+
+
+def derive_equipment_deadline_id(equipment_id: UUID, index: int) -> UUID:
+    """Return the id of the deadline made from a template's `default_deadlines[index]`."""
+    return uuid5(NAMESPACE, f"equipment_deadline:{equipment_id}:{index}")

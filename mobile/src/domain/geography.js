@@ -1,5 +1,10 @@
 import { getDistance } from "geolib";
-import { maxBy, minBy, partition, sum, sumBy, without } from "lodash";
+import maxBy from "lodash/maxBy";
+import minBy from "lodash/minBy";
+import partition from "lodash/partition";
+import sum from "lodash/sum";
+import sumBy from "lodash/sumBy";
+import without from "lodash/without";
 
 /** @param {{ lat?: number | null, lng?: number | null } | null | undefined} location */
 export function hasCoordinates(location) {

@@ -1,4 +1,7 @@
-import { clamp, minBy, sortBy, sumBy } from "lodash";
+import clamp from "lodash/clamp";
+import minBy from "lodash/minBy";
+import sortBy from "lodash/sortBy";
+import sumBy from "lodash/sumBy";
 
 import { hasCoordinates, orderByDistance } from "./geography";
 

@@ -1,6 +1,4 @@
-import { addDays, formatISO, parseISO } from "date-fns";
-
-const COVERAGE_DAYS = 30;
+import { addDaysToDate, DUE_SOON_DAY_COUNT } from "./dates";
 
 /**
  * Selects the equipment that a stop covers, in the order of `siteEquipment`.
@@ -29,7 +27,7 @@ export function getStopCoverage({ stop, roundDate, siteEquipment }) {
 
 /** Returns the latest `next_due` that a stop on `roundDate` covers as due. */
 export function getLastCoveredDueDate(roundDate) {
-  return formatISO(addDays(parseISO(roundDate), COVERAGE_DAYS), { representation: "date" });
+  return addDaysToDate(roundDate, DUE_SOON_DAY_COUNT);
 }
 
 function addReplacementIds(equipmentIds, siteEquipment) {

@@ -1,0 +1,65 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useNavigation, useNavigationState, useRoute } from "@react-navigation/native";
+import { useContext } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { DetailPaneContext } from "../../context/DetailPaneContext";
+import { createUseStyles } from "../../styles";
+import { IconButton } from "./IconButton";
+import { Row } from "./Layout";
+import { SyncBadge } from "./SyncBadge";
+import { Text } from "./Text";
+
+function useIsRootScreen() {
+  const route = useRoute();
+  const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const isInDetailPane = useContext(DetailPaneContext);
+  const isFirstRoute = useNavigationState((state) => state.routes[0].key === route.key);
+  return isFirstRoute || (isInTabs && !isInDetailPane);
+}
+
+/** A large title on a tab's screen; a back button and a compact title on a pushed one. */
+export function ScreenHeader({ title, subtitle, action, hasSyncBadge = true, onBack }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isLarge = useIsRootScreen() && !onBack;
+  const caption = Boolean(subtitle) && (
+    <Text variant="caption" numberOfLines={1}>
+      {subtitle}
+    </Text>
+  );
+  return (
+    <Row style={styles.header}>
+      {!isLarge && (
+        <IconButton
+          icon="chevron-back"
+          label={t("common.back")}
+          onPress={onBack ?? (() => navigation.goBack())}
+          style={styles.backButton}
+        />
+      )}
+      <View style={styles.titles}>
+        {isLarge && caption}
+        <Text
+          role="heading"
+          variant={isLarge ? "pageTitle" : "section"}
+          numberOfLines={isLarge ? 1 : 2}
+          adjustsFontSizeToFit={isLarge}
+        >
+          {title}
+        </Text>
+        {!isLarge && caption}
+      </View>
+      {hasSyncBadge && <SyncBadge isCompact={!isLarge && Boolean(action)} />}
+      {action && <IconButton {...action} />}
+    </Row>
+  );
+}
+
+const useStyles = createUseStyles(({ spacing }) => ({
+  header: { minHeight: 72, paddingHorizontal: spacing.page, paddingVertical: spacing.md },
+  backButton: { marginEnd: spacing.xs },
+  titles: { flex: 1 },
+}));

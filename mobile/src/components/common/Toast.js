@@ -1,0 +1,65 @@
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast from "react-native-toast-message";
+
+import { createUseStyles, useTheme } from "../../styles";
+import { getErrorMessage } from "../../utils/errorMessages";
+import { TONE_ICONS } from "./Banner";
+import { IconTile } from "./IconTile";
+import { Text } from "./Text";
+
+const VISIBILITY_TIME_MS = 3000;
+const PROBLEM_VISIBILITY_TIME_MS = 6000;
+
+function ToastCard({ message, tone }) {
+  const styles = useStyles();
+  return (
+    <View role="alert" style={styles.card}>
+      <IconTile icon={TONE_ICONS[tone]} tone={tone} />
+      <Text variant="captionStrong" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const TOAST_CONFIG = {
+  notice: ({ text1, props }) => <ToastCard message={text1} tone={props.tone} />,
+};
+
+export function ToastHost() {
+  const { spacing } = useTheme();
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.sm} />;
+}
+
+export function showToast(message, tone = "success") {
+  const isProblem = tone === "error" || tone === "warning";
+  Toast.show({
+    type: "notice",
+    text1: message,
+    props: { tone },
+    visibilityTime: isProblem ? PROBLEM_VISIBILITY_TIME_MS : VISIBILITY_TIME_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(error) {
+  showToast(getErrorMessage(error), "error");
+}
+
+const useStyles = createUseStyles(({ colors, radii, shadows, spacing }) => ({
+  card: {
+    width: "92%",
+    maxWidth: 480,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    padding: spacing.sm,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.overlay,
+  },
+  message: { flex: 1 },
+}));

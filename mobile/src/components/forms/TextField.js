@@ -1,0 +1,29 @@
+import { Input } from "../common";
+import { Field } from "./Field";
+
+/** `onChange` receives the text. Other props go to Input. */
+export function TextField({ label, detail, hint, error, tone, value, onChange, ...inputProps }) {
+  return (
+    <Field label={label} detail={detail} hint={hint} error={error}>
+      <Input
+        accessibilityLabel={label}
+        tone={error ? "error" : tone}
+        value={String(value ?? "")}
+        onChangeText={onChange}
+        {...inputProps}
+      />
+    </Field>
+  );
+}
+
+/** The value stays a string, so that no digit is lost. Decimal keypads have no minus key. */
+export function NumberField({ isInteger, isSigned, ...fieldProps }) {
+  const unsignedKeyboardType = isInteger ? "number-pad" : "decimal-pad";
+  return (
+    <TextField
+      keyboardType={isSigned ? "numbers-and-punctuation" : unsignedKeyboardType}
+      autoCorrect={false}
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+export { ChoiceField } from "./ChoiceField";
+export { DateField } from "./DateField";
+export { Field } from "./Field";
+export { buildFieldRules, getFieldRules, normalizeNumberText } from "./fieldRules";
+export {
+  FormChoiceField,
+  FormDateField,
+  FormField,
+  FormMultiSelectField,
+  FormNumberField,
+  FormSelectField,
+  FormSwitchField,
+  FormTextField,
+} from "./FormFields";
+export { FormScreen } from "./FormScreen";
+export { OptionSheet } from "./OptionSheet";
+export { PickerField } from "./PickerField";
+export { MultiSelectField, SelectField } from "./SelectField";
+export { SwitchField } from "./SwitchField";
+export { NumberField, TextField } from "./TextField";
+export { useDiscardGuard } from "./useDiscardGuard";

@@ -1,0 +1,2 @@
+export { useTheme } from "../context/ThemeContext";
+export { createUseStyles } from "./createUseStyles";

@@ -12,6 +12,10 @@ export const reportStyles = css`
     border-radius: 12px;
     font-weight: 700;
   }
+  .tiles .zero {
+    border: 1px solid var(--divider);
+    color: var(--muted);
+  }
   .tiles strong {
     display: block;
     font-size: 2em;

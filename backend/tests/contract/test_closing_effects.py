@@ -1,0 +1,47 @@
+import json
+from datetime import date, datetime
+from pathlib import Path
+
+import pytest
+
+from roundbook.database.models import Equipment, EquipmentDeadline
+from roundbook.domain.closing_effects import get_equipment_changes, get_fulfilled_deadline_changes
+
+CONTRACT_DIRECTORY = Path(__file__).parents[3] / "contract"
+EQUIPMENT_CASES = json.loads((CONTRACT_DIRECTORY / "closing-equipment.json").read_text())
+DEADLINE_CASES = json.loads((CONTRACT_DIRECTORY / "closing-deadlines.json").read_text())
+PARSERS = {
+    "last_done": date.fromisoformat,
+    "next_due": date.fromisoformat,
+    "last_outcome_at": datetime.fromisoformat,
+}
+
+
+def parse_fields(fields):
+    return {
+        name: PARSERS[name](value) if name in PARSERS and value else value
+        for name, value in fields.items()
+    }
+
+
+@pytest.mark.parametrize("case", EQUIPMENT_CASES, ids=lambda case: case["name"])
+def test_equipment_changes_match_vector(case):
+    changes = get_equipment_changes(
+        Equipment(**parse_fields(case["equipment"])),
+        outcome=case["outcome"],
+        signed_at=datetime.fromisoformat(case["signed_at"]),
+        time_zone=case["time_zone"],
+    )
+
+    assert changes == parse_fields(case["expected"])
+
+
+@pytest.mark.parametrize("case", DEADLINE_CASES, ids=lambda case: case["name"])
+def test_fulfilled_deadline_changes_match_vector(case):
+    changes = get_fulfilled_deadline_changes(
+        EquipmentDeadline(**parse_fields(case["deadline"])),
+        signed_at=datetime.fromisoformat(case["signed_at"]),
+        time_zone=case["time_zone"],
+    )
+
+    assert changes == parse_fields(case["expected"])

@@ -7,7 +7,7 @@ export function formatAnswer(item, answer, t) {
   if (state === "not_applicable") return t("reportDocument.notApplicable");
   switch (item.type) {
     case "bool":
-      return t(answer.value ? "reportDocument.yes" : "reportDocument.no");
+      return t(answer.value ? "common.yes" : "common.no");
     case "number":
       return [answer.value, item.unit].join(" ").trim();
     default:

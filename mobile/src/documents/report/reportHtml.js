@@ -1,7 +1,8 @@
 import partition from "lodash/partition";
 
 import { countOutcomes, getDocumentReference } from "../../domain/reports";
-import { formatDocumentDate, formatDocumentDateTime } from "../documentFormats";
+import { i18n } from "../../i18n";
+import { getFormatter } from "../../utils/formatter";
 import { html } from "../html";
 import {
   renderBadge,
@@ -17,18 +18,18 @@ import {
 import { reportStyles } from "./reportStyles";
 import { renderEquipmentDetails, renderPhotos, renderUnit } from "./unitHtml";
 
-function renderOverview({ content, signature, locale, t }) {
+function renderOverview({ content, signature, formatLocalTime, t }) {
   const { site, started_at: startedAt } = content;
   const facts = [
     { label: t("reportDocument.site"), value: renderParty([site.name, site.address]) },
     { label: t("reportDocument.technicians"), value: renderTextList(content.technician_names) },
     {
       label: t("reportDocument.started"),
-      value: startedAt && formatDocumentDateTime(startedAt, locale),
+      value: startedAt && formatLocalTime(startedAt),
     },
     {
       label: t("reportDocument.signed"),
-      value: signature && formatDocumentDateTime(signature.signedAt, locale),
+      value: signature && formatLocalTime(signature.signedAt),
     },
   ];
   return renderFacts(facts);
@@ -39,8 +40,8 @@ function renderSummary({ content, t }) {
   const counts = countOutcomes(content.inspections);
   const tiles = [
     ["brand", content.inspections.length, t("reportDocument.units")],
-    ["success", counts.passed_count, t("reportDocument.outcomes.passed")],
-    ["error", counts.failed_count, t("reportDocument.outcomes.failed")],
+    ["success", counts.passed_count, t("outcomes.passed")],
+    ["error", counts.failed_count, t("outcomes.failed")],
     ["warning", counts.unreached_count, t("reportDocument.notReached")],
   ];
   const renderTile = ([tone, count, label]) =>
@@ -94,21 +95,18 @@ function renderParts({ content, t }) {
   return renderSection(t("reportDocument.parts"), renderTable(columns, rows));
 }
 
-function renderTime({ content, locale, t }) {
+function renderTime({ content, language, formatLocalTime, t }) {
   if (content.labour_minutes === 0) return null;
   const columns = ["technician", "from", "until"].map((name) => ({
     label: t(`reportDocument.${name}`),
   }));
   const rows = content.time_entries.map((timeEntry) => [
     renderText(timeEntry.user_name),
-    formatDocumentDateTime(timeEntry.started_at, locale),
-    formatDocumentDateTime(timeEntry.stopped_at ?? content.prepared_at, locale),
+    formatLocalTime(timeEntry.started_at),
+    formatLocalTime(timeEntry.stopped_at ?? content.prepared_at),
   ]);
-  const title = t("reportDocument.time", {
-    hours: Math.floor(content.labour_minutes / 60),
-    minutes: content.labour_minutes % 60,
-  });
-  return renderSection(title, renderTable(columns, rows));
+  const duration = getFormatter(language).formatDuration(content.labour_minutes);
+  return renderSection(t("reportDocument.time", { duration }), renderTable(columns, rows));
 }
 
 function renderAttachments(context) {
@@ -125,16 +123,17 @@ function renderAttachments(context) {
 
 function renderStatement({ reportId, signature, t }) {
   const reference = getDocumentReference(reportId);
-  if (!signature?.absenceReason) return html`<p>${t("reportDocument.statement", { reference })}</p>`;
+  if (!signature?.absenceReason)
+    return html`<p>${t("reportDocument.statement", { reference })}</p>`;
   return html`<p>${renderBadge("warning", t("reportDocument.customerNotAvailable"))}</p>
     <p>${t("reportDocument.absenceStatement", { reference })}</p>
     <p class="muted">${renderText(signature.absenceReason)}</p>`;
 }
 
 function renderSignature(context) {
-  const { signature, locale, t } = context;
+  const { signature, formatLocalTime, t } = context;
   const caption = signature
-    ? renderParty([signature.signerName, formatDocumentDateTime(signature.signedAt, locale)])
+    ? renderParty([signature.signerName, formatLocalTime(signature.signedAt)])
     : html`<p class="muted">${t("reportDocument.notSigned")}</p>`;
   const body = html`<div class="signature">
     <div>${renderStatement(context)}</div>
@@ -170,23 +169,25 @@ const SECTION_RENDERERS = [
  * @param {Map<string, string>} report.imageUriById `data:` URIs of the available photos and logo.
  * @param {{ signerName: string, signedAt: string, absenceReason: ?string, imageUri: string }} [report.signature]
  * @param {"en" | "ar"} report.language
- * @param {Function} report.t
  */
 export function renderReport(report) {
-  const { reportId, content, imageUriById, signature, language, t } = report;
-  const locale = { language, timeZone: content.organisation.time_zone };
+  const { reportId, content, imageUriById, signature, language } = report;
+  const t = i18n.getFixedT(language);
+  const { formatDate, formatDateTime } = getFormatter(language);
+  const timeZone = content.organisation.time_zone;
+  const formatLocalTime = (timestamp) => formatDateTime(timestamp, timeZone);
   const title = t("reportDocument.title");
   const reference = getDocumentReference(reportId);
   const letterhead = renderLetterhead({
     title,
     subtitle: renderTextList([
-      formatDocumentDate(signature?.signedAt ?? content.prepared_at, locale),
+      formatDate(signature?.signedAt ?? content.prepared_at, "long", timeZone),
       t("reportDocument.reference", { reference }),
     ]),
     issuer: content.organisation,
     logoUri: imageUriById.get(content.organisation.logo_attachment_id),
   });
-  const sections = SECTION_RENDERERS.map((render) => render({ ...report, locale }));
+  const sections = SECTION_RENDERERS.map((render) => render({ ...report, formatLocalTime, t }));
   return renderPage({
     language,
     title: `${title} ${reference} – ${content.site.name}`,

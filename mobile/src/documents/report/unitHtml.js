@@ -72,7 +72,7 @@ export function renderUnit(inspection, index, context) {
           ${inspection.is_scanned && html`· ${t("reportDocument.scanned")}`}
         </p>
       </div>
-      ${renderBadge(OUTCOME_TONES[outcome], t(`reportDocument.outcomes.${outcome}`))}
+      ${renderBadge(OUTCOME_TONES[outcome], t(`outcomes.${outcome}`))}
     </header>
     ${note && html`<p>${renderText(note)}</p>`}
     ${renderFulfilledDeadlines(inspection.fulfilled_deadlines, t)}

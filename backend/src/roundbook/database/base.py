@@ -1,14 +1,16 @@
 """The declarative base, the session, and the columns and constraints of every synced table."""
 
+import enum
+from collections.abc import Iterable
 from datetime import datetime
 from decimal import Decimal
-from enum import StrEnum
 from typing import Annotated, Any, ClassVar, Self
 from uuid import UUID
 
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import (
     BigInteger,
+    ColumnElement,
     DateTime,
     Enum,
     ForeignKeyConstraint,
@@ -16,8 +18,11 @@ from sqlalchemy import (
     MetaData,
     Numeric,
     Select,
+    SQLColumnExpression,
     Text,
     Uuid,
+    any_,
+    literal,
     literal_column,
     select,
     text,
@@ -47,8 +52,8 @@ class Base(DeclarativeBase):
         list[JsonObject]: JSONB(none_as_null=True),
         list[UUID]: ARRAY(Uuid),
         list[str]: ARRAY(Text),
-        StrEnum: Enum(
-            StrEnum,
+        enum.Enum: Enum(
+            enum.Enum,
             native_enum=False,
             length=32,
             values_callable=lambda members: [member.value for member in members],
@@ -56,7 +61,7 @@ class Base(DeclarativeBase):
     }
 
 
-db = SQLAlchemy(model_class=Base, session_options={"expire_on_commit": False})
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 
 
 class SyncedRow(Base):
@@ -69,7 +74,7 @@ class SyncedRow(Base):
     seq: Mapped[int] = mapped_column(BigInteger, sort_order=-1)
 
     @classmethod
-    def select_in_organisation(cls, org_id: UUID) -> Select[tuple[Self]]:
+    def select_in_organisation(cls, org_id: UUID) -> Select[Self]:
         """Select this table's rows of `org_id`, with the feed index available to the planner."""
         return select(cls).where(cls.org_id == org_id, cls.seq > literal_column("0"))
 
@@ -91,3 +96,8 @@ def build_reference(column_name: str, table_name: str) -> ForeignKeyConstraint:
         deferrable=True,
         initially="DEFERRED",
     )
+
+
+def is_in_ids(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """`column = ANY(ids)`: one parameter and one statement text for any number of ids."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))

@@ -18,7 +18,7 @@ from roundbook.database.models.parts import Part, PartLine, PartOrder
 from roundbook.database.models.reports import Delivery, Report, ReportContent
 from roundbook.database.models.rounds import Round, RoundStop, StopAssignment
 from roundbook.database.models.sites import Equipment, ScanCode, Site, System
-from roundbook.database.models.sync import EntryRecord, SyncCounter, Tombstone
+from roundbook.database.models.sync import EntryRecord, PushRecord, SyncCounter, Tombstone
 
 __all__ = [
     "Attachment",
@@ -48,6 +48,7 @@ __all__ = [
     "PartOrder",
     "Passkey",
     "PasskeyChallenge",
+    "PushRecord",
     "Report",
     "ReportContent",
     "Round",

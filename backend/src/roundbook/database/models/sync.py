@@ -30,6 +30,19 @@ class Tombstone(Base):
     intervention_id: Mapped[UUID | None] = mapped_column(index=True)
 
 
+class PushRecord(Base):
+    """One push. A repeat of any of its entries is answered with the rows in `row_ids`."""
+
+    __tablename__ = "push_records"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    org_id: Mapped[UUID]
+    author_id: Mapped[UUID]
+    received_at: Mapped[datetime]
+    # Lists of ids by table name.
+    row_ids: Mapped[JsonObject] = mapped_column(JSON)
+
+
 class EntryRecord(Base):
     """A pushed outbox entry and its result: the idempotency key and the audit log."""
 
@@ -37,12 +50,9 @@ class EntryRecord(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     org_id: Mapped[UUID] = mapped_column(primary_key=True)
-    author_id: Mapped[UUID]
-    received_at: Mapped[datetime]
-    # JSON rather than JSONB: it stores a refused entry verbatim, NUL escapes included.
-    entry: Mapped[JsonObject] = mapped_column(JSON)
+    push_id: Mapped[UUID]
+    # JSON as text, because the JSON types refuse some of what a malformed entry may hold.
+    entry_json: Mapped[str]
     status: Mapped[EntryStatus]
     is_applied: Mapped[bool]
     error: Mapped[JsonObject | None] = mapped_column(JSON(none_as_null=True))
-    # Ids by table name of the rows that a repeat of the entry returns.
-    row_ids: Mapped[JsonObject] = mapped_column(JSON)

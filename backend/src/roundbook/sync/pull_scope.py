@@ -1,0 +1,126 @@
+"""Conditions that select the rows of a table that one user's pull carries.
+
+They use the bind parameters `org_id`, `user_id` and `history_start`.
+"""
+
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    CompoundSelect,
+    Date,
+    DateTime,
+    Select,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    cast,
+    or_,
+    select,
+    true,
+    union,
+)
+
+from roundbook.database.base import db
+from roundbook.database.models import (
+    Attachment,
+    AttentionItem,
+    Collection,
+    CreditNote,
+    Defect,
+    Delivery,
+    Intervention,
+    Invoice,
+    PartOrder,
+    Report,
+    Round,
+    RoundStop,
+)
+from roundbook.domain.enums import InvoiceStatus, OrderStatus, RoundStatus, SendState
+from roundbook.sync.tables import Reach, SyncedTable
+
+ORG_ID: BindParameter[UUID] = bindparam("org_id", type_=Uuid)
+USER_ID: BindParameter[UUID] = bindparam("user_id", type_=Uuid)
+HISTORY_START: BindParameter[datetime] = bindparam("history_start", type_=DateTime(timezone=True))
+
+UNPAID_STATUSES = (InvoiceStatus.ISSUED, InvoiceStatus.PARTLY_PAID)
+OPEN_ORDER_STATUSES = (OrderStatus.DRAFT, OrderStatus.SUBMITTED, OrderStatus.APPROVED)
+
+
+def _select_own_interventions() -> Select[UUID]:
+    is_on_own_round = (
+        select(RoundStop.id)
+        .join(Round, and_(Round.id == RoundStop.round_id, Round.org_id == RoundStop.org_id))
+        .where(RoundStop.intervention_id == Intervention.id, any_(Round.technician_ids) == USER_ID)
+        .exists()
+    )
+    return select(Intervention.id).where(
+        Intervention.org_id == ORG_ID,
+        or_(any_(Intervention.creator_ids) == USER_ID, is_on_own_round),
+    )
+
+
+def _select_current_interventions() -> CompoundSelect[Any]:
+    """The unfinished, the recently finished, and those with an unpaid invoice or failed mail."""
+    return union(
+        select(Intervention.id).where(
+            Intervention.org_id == ORG_ID,
+            or_(Intervention.closed_at.is_(None), Intervention.closed_at >= HISTORY_START),
+        ),
+        select(Invoice.intervention_id).where(
+            Invoice.org_id == ORG_ID, Invoice.status.in_(UNPAID_STATUSES)
+        ),
+        select(Collection.intervention_id).where(
+            Collection.org_id == ORG_ID, Collection.collected_at >= HISTORY_START
+        ),
+        select(Delivery.intervention_id).where(
+            Delivery.org_id == ORG_ID,
+            Delivery.send_state != SendState.SENT,
+            Delivery.dismissed_at.is_(None),
+        ),
+    )
+
+
+def _build_first_sync_conditions() -> dict[str, ColumnElement[bool]]:
+    current_interventions = _select_current_interventions()
+    is_current_round = or_(
+        Round.date >= cast(HISTORY_START, Date), Round.status != RoundStatus.DONE
+    )
+    current_rounds = select(Round.id).where(Round.org_id == ORG_ID, is_current_round)
+    return {
+        "defects": or_(Defect.resolved_at.is_(None), Defect.resolved_at >= HISTORY_START),
+        "rounds": is_current_round,
+        "round_stops": RoundStop.round_id.in_(current_rounds),
+        "interventions": Intervention.id.in_(current_interventions.subquery().select()),
+        "reports": Report.intervention_id.in_(current_interventions),
+        "deliveries": Delivery.intervention_id.in_(current_interventions.subquery().select()),
+        "invoices": Invoice.intervention_id.in_(current_interventions.subquery().select()),
+        "credit_notes": CreditNote.intervention_id.in_(current_interventions),
+        "collections": Collection.intervention_id.in_(current_interventions.subquery().select()),
+        "part_orders": or_(
+            PartOrder.status.in_(OPEN_ORDER_STATUSES), PartOrder.created_at >= HISTORY_START
+        ),
+        "attention_items": or_(
+            AttentionItem.settled_at.is_(None), AttentionItem.settled_at >= HISTORY_START
+        ),
+    }
+
+
+def build_scope_conditions(table: SyncedTable, *, is_first_sync: bool) -> list[ColumnElement[bool]]:
+    """Return disjoint conditions, each of which an index can serve; the scope is their union."""
+    if table.reach is Reach.ON_DEMAND:
+        return []
+    if table.reach is Reach.ORGANISATION:
+        return [_build_first_sync_conditions().get(table.name, true()) if is_first_sync else true()]
+
+    own_interventions = _select_own_interventions()
+    if is_first_sync:
+        own_interventions = own_interventions.where(Intervention.closed_at.is_(None))
+    conditions = [db.metadata.tables[table.name].c.intervention_id.in_(own_interventions)]
+    if table.model is Attachment:
+        return [*conditions, Attachment.intervention_id.is_(None)]
+    return [*conditions]

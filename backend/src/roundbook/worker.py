@@ -1,0 +1,8 @@
+"""Entry point of `celery -A roundbook.worker worker` and `celery -A roundbook.worker beat`."""
+
+from celery import Celery
+
+from roundbook.app import create_app
+
+app: Celery = create_app().extensions["celery"]
+app.conf.update(imports=["roundbook.tasks"], beat_schedule={})

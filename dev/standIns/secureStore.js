@@ -1,0 +1,6 @@
+/** Keeps secrets unencrypted in localStorage, which is acceptable for test logins only. */
+export const secureStore = {
+  getItem: async (key) => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  deleteItem: async (key) => localStorage.removeItem(key),
+};

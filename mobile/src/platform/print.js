@@ -1,0 +1,11 @@
+import { printToFileAsync } from "expo-print";
+
+const A4_SIZE_POINTS = { width: 595, height: 842 };
+
+export const print = {
+  /** margins, in points, applies on iOS; Android reads the document's @page rule instead. */
+  async createPdf(html, { margins } = {}) {
+    const { uri, numberOfPages } = await printToFileAsync({ html, margins, ...A4_SIZE_POINTS });
+    return { uri, pageCount: numberOfPages };
+  },
+};

@@ -1,8 +1,10 @@
 import merge from "lodash/merge";
 
 import arCommon from "./ar/common.json";
+import arPlatform from "./ar/platform.json";
 import arReportDocument from "./ar/reportDocument.json";
 import enCommon from "./en/common.json";
+import enPlatform from "./en/platform.json";
 import enReportDocument from "./en/reportDocument.json";
 
 /** Translations by language. Each feature has one file per language. */
@@ -10,11 +12,13 @@ export const translations = {
   ar: merge(
     {},
     arCommon,
+    arPlatform,
     arReportDocument,
   ),
   en: merge(
     {},
     enCommon,
+    enPlatform,
     enReportDocument,
   ),
 };

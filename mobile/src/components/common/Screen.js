@@ -4,7 +4,6 @@ import { View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useIsTablet } from "../../hooks/useIsTablet";
 import { createUseStyles, useTheme } from "../../styles";
 import { Column, Row } from "./Layout";
 import { ScreenHeader } from "./ScreenHeader";
@@ -29,7 +28,7 @@ export function Screen({
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
-  const isAboveTabBar = !useIsTablet() && tabBarHeight !== undefined;
+  const isAboveTabBar = tabBarHeight > 0;
   const [footerHeight, setFooterHeight] = useState(0);
 
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;

@@ -1,22 +1,17 @@
+import { normalizeDigits, parseReading } from "../../domain/numberInput";
 import { i18n } from "../../i18n";
 import fieldLimits from "../../services/field-limits.json";
 
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
-const NUMBER_PATTERN = /^-?(\d+\.?\d*|\.\d+)$/;
-const ARABIC_ZERO_CODE = 0x0660;
 
 /** Converts typed digits and a decimal comma to the form that `Number` and the API accept. */
 export function normalizeNumberText(text) {
-  return String(text)
-    .trim()
-    .replace(/[\u0660-\u0669]/g, (digit) => digit.charCodeAt(0) - ARABIC_ZERO_CODE)
-    .replace(/[,\u066B]/, ".");
+  return normalizeDigits(String(text)).replace(",", ".");
 }
 
 function findNumberError(text, { minimum, maximum, isInteger }) {
-  const numberText = normalizeNumberText(text);
-  if (!NUMBER_PATTERN.test(numberText)) return i18n.t("forms.number");
-  const number = Number(numberText);
+  const number = parseReading(text);
+  if (number === null) return i18n.t("forms.number");
   if (isInteger && !Number.isInteger(number)) return i18n.t("forms.integer");
   if (number < minimum) return i18n.t("forms.minimum", { minimum });
   if (number > maximum) return i18n.t("forms.maximum", { maximum });

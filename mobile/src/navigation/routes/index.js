@@ -1,0 +1,4 @@
+
+/** Every screen of a signed-in member, by route name. */
+export const routes = {
+};

@@ -1,9 +1,11 @@
 import merge from "lodash/merge";
 
 import arCommon from "./ar/common.json";
+import arNavigation from "./ar/navigation.json";
 import arPlatform from "./ar/platform.json";
 import arReportDocument from "./ar/reportDocument.json";
 import enCommon from "./en/common.json";
+import enNavigation from "./en/navigation.json";
 import enPlatform from "./en/platform.json";
 import enReportDocument from "./en/reportDocument.json";
 
@@ -12,12 +14,14 @@ export const translations = {
   ar: merge(
     {},
     arCommon,
+    arNavigation,
     arPlatform,
     arReportDocument,
   ),
   en: merge(
     {},
     enCommon,
+    enNavigation,
     enPlatform,
     enReportDocument,
   ),

@@ -36,7 +36,7 @@ export function estimateStopMinutes(equipmentCount, minutesPerEquipment) {
  * @param {number} options.workdayMinutes
  * @param {number} options.minutesPerEquipment
  * @returns {{
- *   rounds: { date: string, technicianId: string, dueSites: DueSite[] }[],
+ *   rounds: { key: number, date: string, technicianIds: string[], dueSites: DueSite[] }[],
  *   unplannedSites: DueSite[],
  * }}
  */
@@ -58,7 +58,7 @@ export function planRounds(options) {
       const technicianId = minBy([...freeTechnicianIds], (id) => minutesByTechnicianId.get(id));
       const groupSites = group.map((job) => job.dueSite);
 
-      rounds.push({ date, technicianId, dueSites: orderByDistance(groupSites, getSite) });
+      rounds.push({ key: rounds.length, date, technicianIds: [technicianId], dueSites: orderByDistance(groupSites, getSite) });
       minutesByTechnicianId.set(
         technicianId,
         minutesByTechnicianId.get(technicianId) + sumBy(group, "minutes"),

@@ -106,7 +106,7 @@ test("the next round goes to the technician with the least work", () => {
     },
   );
 
-  expect(plan.rounds.map((round) => round.technicianId)).toEqual(["sam", "alex"]);
+  expect(plan.rounds.flatMap((round) => round.technicianIds)).toEqual(["sam", "alex"]);
 });
 
 test("3,000 sites with 60,000 equipment fill every technician's day", () => {

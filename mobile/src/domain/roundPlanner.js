@@ -58,7 +58,12 @@ export function planRounds(options) {
       const technicianId = minBy([...freeTechnicianIds], (id) => minutesByTechnicianId.get(id));
       const groupSites = group.map((job) => job.dueSite);
 
-      rounds.push({ key: rounds.length, date, technicianIds: [technicianId], dueSites: orderByDistance(groupSites, getSite) });
+      rounds.push({
+        key: rounds.length,
+        date,
+        technicianIds: [technicianId],
+        dueSites: orderByDistance(groupSites, getSite),
+      });
       minutesByTechnicianId.set(
         technicianId,
         minutesByTechnicianId.get(technicianId) + sumBy(group, "minutes"),

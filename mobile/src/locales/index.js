@@ -4,10 +4,12 @@ import arCommon from "./ar/common.json";
 import arNavigation from "./ar/navigation.json";
 import arPlatform from "./ar/platform.json";
 import arReportDocument from "./ar/reportDocument.json";
+import arRounds from "./ar/rounds.json";
 import enCommon from "./en/common.json";
 import enNavigation from "./en/navigation.json";
 import enPlatform from "./en/platform.json";
 import enReportDocument from "./en/reportDocument.json";
+import enRounds from "./en/rounds.json";
 
 /** Translations by language. Each feature has one file per language. */
 export const translations = {
@@ -17,6 +19,7 @@ export const translations = {
     arNavigation,
     arPlatform,
     arReportDocument,
+    arRounds,
   ),
   en: merge(
     {},
@@ -24,5 +27,6 @@ export const translations = {
     enNavigation,
     enPlatform,
     enReportDocument,
+    enRounds,
   ),
 };

@@ -2,9 +2,13 @@
 
 from roundbook.controllers import (
     attachments,
+    round_stops,
+    rounds,
 )
 from roundbook.sync.handlers import index_handlers
 
 HANDLER_REGISTRY = index_handlers(
     *attachments.ENTRY_HANDLERS,
+    *round_stops.ENTRY_HANDLERS,
+    *rounds.ENTRY_HANDLERS,
 )

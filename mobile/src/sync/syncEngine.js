@@ -1,0 +1,185 @@
+import intersection from "lodash/intersection";
+
+import { ApiError } from "../services/api";
+import { getRetryDelayMs } from "./backoff";
+import { evictExpiredData } from "./eviction";
+import { downloadOfflineFiles } from "./prefetch";
+import { createRealtime } from "./realtime";
+import { createSerialTask } from "./serialTask";
+import { createSyncLoop } from "./syncLoop";
+import { createSyncStatus, readSyncCounts, SYNC_COUNT_TABLES } from "./syncStatus";
+import { createUploader } from "./uploads";
+
+const PULL_INTERVAL_MS = 30_000;
+
+/**
+ * Decides when the store syncs. Until `start`, nothing runs but explicit calls to `syncNow`.
+ * @param {import("./store").Store} store
+ * @param {() => string | null} getToken returns null while the token is refused, which pauses sync
+ */
+export async function createSyncEngine(store, { getToken }) {
+  const status = createSyncStatus();
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  const canSync = () => !signal.aborted && getToken() !== null;
+  let isStarted = false;
+  let failureCount = 0;
+  let retryTimer = null;
+  let uploadTimer = null;
+  let pullTimer = null;
+  const isInForeground = () => pullTimer !== null;
+
+  const syncLoop = createSyncLoop(store, status, () => isStarted && uploadTask.run());
+  const realtime = createRealtime(store, {
+    getToken,
+    onConnect: resumeSync,
+    onPullNeeded: requestPull,
+  });
+  const uploader = createUploader(store, {
+    checkConnection,
+    onProgress: (activeUpload) => status.setState({ activeUpload }),
+  });
+
+  /** Nothing awaits these tasks, so a local failure such as a full disk goes to the sync log. */
+  function createBackgroundTask(task) {
+    return createSerialTask(async () => {
+      try {
+        if (!signal.aborted) {
+          await task();
+        }
+      } catch (error) {
+        status.setState({ lastError: error });
+      }
+    });
+  }
+
+  const countTask = createBackgroundTask(async () => status.setState(await readSyncCounts(store)));
+  const evictionTask = createBackgroundTask(() => evictExpiredData(store));
+  const downloadTask = createBackgroundTask(() => downloadOfflineFiles(store, signal));
+
+  const uploadTask = createBackgroundTask(async () => {
+    clearTimeout(uploadTimer);
+    const retryDelayMs = canSync() ? await uploader.uploadDueFiles(signal) : null;
+    if (retryDelayMs !== null && isStarted) {
+      uploadTimer = setTimeout(uploadTask.run, retryDelayMs);
+    }
+  });
+
+  const syncTask = createSerialTask(async () => {
+    if (!canSync()) {
+      return;
+    }
+    clearTimeout(retryTimer);
+    status.setState({ isSyncing: true });
+    try {
+      await syncLoop.exchangeChanges(signal);
+      failureCount = 0;
+      status.setState({ isSyncing: false, lastError: null });
+      if (isStarted) {
+        uploadTask.run();
+      }
+    } catch (error) {
+      handleSyncFailure(error);
+    }
+  });
+
+  function handleSyncFailure(error) {
+    failureCount += 1;
+    const isOnline = !(error instanceof ApiError && error.isTransient);
+    status.setState({ isSyncing: false, isOnline, isPullComplete: false, lastError: error });
+    if (isStarted) {
+      retryTimer = setTimeout(pullAndDownload, getRetryDelayMs(failureCount));
+    }
+  }
+
+  function runPull() {
+    syncLoop.requestPull();
+    return syncTask.run();
+  }
+
+  async function checkConnection() {
+    await runPull();
+    return canSync() && failureCount === 0;
+  }
+
+  async function pullAndDownload() {
+    if (await checkConnection()) {
+      downloadTask.run();
+      if (isInForeground()) {
+        realtime.reconnectIfClosed();
+      }
+    }
+  }
+
+  // After a failure, these two leave the next attempt to the retry timer.
+  function requestPull() {
+    if (isStarted && failureCount === 0) {
+      pullAndDownload();
+    }
+  }
+
+  function requestPush() {
+    if (isStarted && failureCount === 0) {
+      syncTask.run();
+    }
+  }
+
+  /** Resets the backoff and syncs. Call on a change of network and on foregrounding. */
+  function resumeSync() {
+    if (isStarted && canSync()) {
+      failureCount = 0;
+      uploader.resetBackoff();
+      if (isInForeground()) {
+        realtime.connect();
+      }
+      pullAndDownload();
+    }
+  }
+
+  /** Pushes, pulls and transfers files once, ignoring the backoff. Failures are in `status`. */
+  async function syncNow() {
+    uploader.resetBackoff();
+    if (await checkConnection()) {
+      await uploadTask.run();
+      await downloadTask.run();
+    }
+    await countTask.run();
+  }
+
+  /** Starts, or restarts, syncing in the foreground. */
+  function start() {
+    isStarted = true;
+    clearInterval(pullTimer);
+    pullTimer = setInterval(requestPull, PULL_INTERVAL_MS);
+    resumeSync();
+    evictionTask.run();
+  }
+
+  /** Stops the periodic pull and the socket. Queued work is still sent while the OS allows. */
+  function enterBackground() {
+    clearInterval(pullTimer);
+    pullTimer = null;
+    realtime.disconnect();
+  }
+
+  /** Ends the engine for good, and resolves when it no longer uses the store. */
+  async function stop() {
+    isStarted = false;
+    abortController.abort();
+    enterBackground();
+    clearTimeout(retryTimer);
+    clearTimeout(uploadTimer);
+    const tasks = [syncTask, uploadTask, countTask, evictionTask];
+    await Promise.all(tasks.map((task) => task.waitUntilIdle()));
+  }
+
+  store.events.on("enqueue", requestPush);
+  store.events.on("commit", (tables) => {
+    if (intersection(tables, SYNC_COUNT_TABLES).length > 0) {
+      countTask.run();
+    }
+  });
+  await countTask.run();
+
+  return { status, realtime, start, stop, enterBackground, resumeSync, syncNow };
+}

@@ -75,7 +75,6 @@ export const ROLE_MENUS = {
 /** The routes that open beside a list tab on a tablet. */
 export const DETAIL_ROUTE_NAMES = {
   Sites: ["SiteDetail", "EquipmentDetail"],
-  Rounds: ["RoundDetail"],
   Reports: ["ReportDetail", "InvoiceDetail"],
   Deadlines: ["EquipmentDetail"],
 };

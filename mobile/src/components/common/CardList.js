@@ -75,7 +75,7 @@ export function CardList({
       ListHeaderComponent={header ? <Column style={styles.block}>{header}</Column> : null}
       ListFooterComponent={footer ? <Column>{footer}</Column> : null}
       ListEmptyComponent={empty}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={entries.length > 0 ? styles.content : styles.emptyContent}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -87,6 +87,7 @@ export function CardList({
 
 const useStyles = createUseStyles(({ colors, radii, spacing }) => ({
   content: { paddingHorizontal: spacing.page, paddingBottom: spacing.xxl },
+  emptyContent: { flexGrow: 1, paddingHorizontal: spacing.page, paddingBottom: spacing.xxl },
   block: { paddingBottom: spacing.md },
   row: {
     paddingHorizontal: spacing.lg,

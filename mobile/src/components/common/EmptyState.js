@@ -67,7 +67,7 @@ const useStyles = createUseStyles(({ radii, spacing }) => ({
   container: {
     flexGrow: 1,
     width: "100%",
-    maxWidth: 440,
+    maxWidth: 354,
     alignSelf: "center",
     justifyContent: "center",
     paddingVertical: spacing.xxl,

@@ -21,6 +21,7 @@ export function Screen({
   query,
   scrollRef,
   isNarrow,
+  isWide,
   children,
   ...headerProps
 }) {
@@ -32,7 +33,7 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
 
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
-  const widthStyle = [styles.centered, isNarrow && styles.narrow];
+  const widthStyle = [!isWide && styles.centered, isNarrow && styles.narrow];
   const isShowingQueryState = query !== undefined && (query.data ?? null) === null;
   const content = query ? <QueryState query={query}>{children}</QueryState> : children;
 

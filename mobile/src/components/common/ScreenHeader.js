@@ -24,6 +24,8 @@ export function ScreenHeader({ title, subtitle, action, hasSyncBadge = true, onB
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // The list beside the pane shows the badge.
+  const isBadgeVisible = !useContext(DetailPaneContext) && hasSyncBadge;
   const isLarge = useIsRootScreen() && !onBack;
   const caption = Boolean(subtitle) && (
     <Text variant="caption" numberOfLines={1}>
@@ -52,7 +54,7 @@ export function ScreenHeader({ title, subtitle, action, hasSyncBadge = true, onB
         </Text>
         {!isLarge && caption}
       </View>
-      {hasSyncBadge && <SyncBadge isCompact={!isLarge && Boolean(action)} />}
+      {isBadgeVisible && <SyncBadge isCompact={!isLarge && Boolean(action)} />}
       {action && <IconButton {...action} />}
     </Row>
   );

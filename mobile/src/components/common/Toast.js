@@ -29,7 +29,13 @@ const TOAST_CONFIG = {
 
 export function ToastHost() {
   const { spacing } = useTheme();
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.sm} />;
+  return (
+    <Toast
+      swipeable={false}
+      config={TOAST_CONFIG}
+      topOffset={useSafeAreaInsets().top + spacing.sm}
+    />
+  );
 }
 
 export function showToast(message, tone = "success") {
@@ -49,6 +55,8 @@ export function showErrorToast(error) {
 
 const useStyles = createUseStyles(({ colors, radii, shadows, spacing }) => ({
   card: {
+    // The header's buttons stay usable under a toast.
+    pointerEvents: "none",
     width: "92%",
     maxWidth: 480,
     flexDirection: "row",

@@ -1,0 +1,69 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { ErrorState } from "../components/common";
+import { useSession } from "../context/sessionStore";
+import { useSessionController } from "../context/StoreContext";
+import { useDirection } from "../hooks/useDirection";
+import { OnboardingScreen } from "../screens/auth/OnboardingScreen";
+import { SignInScreen } from "../screens/auth/SignInScreen";
+import { useTheme } from "../styles";
+import { routes } from "./routes";
+import { TabNavigator } from "./TabNavigator";
+
+const Stack = createNativeStackNavigator();
+
+function buildNavigationTheme({ isDark, colors }) {
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  return {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, primary: colors.brand, background: colors.background },
+  };
+}
+
+function StartupError() {
+  const error = useSession((session) => session.error);
+  const sessionController = useSessionController();
+  useEffect(() => {
+    SplashScreen.hide();
+  }, []);
+  return <ErrorState error={error} onRetry={() => sessionController.restoreSession()} />;
+}
+
+/** Offers the screens that the session's status allows. The splash screen stays while it loads. */
+export function RootNavigator() {
+  const status = useSession((session) => session.status);
+  const theme = useTheme();
+  const { direction } = useDirection();
+  const isMotionReduced = useReducedMotion();
+  if (status === "loading") return null;
+  if (status === "failed") return <StartupError />;
+
+  return (
+    <NavigationContainer
+      theme={buildNavigationTheme(theme)}
+      direction={direction}
+      documentTitle={{ enabled: false }}
+      onReady={SplashScreen.hide}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}
+      >
+        {status === "signedIn" && (
+          <Stack.Group>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            {Object.entries(routes).map(([name, component]) => (
+              <Stack.Screen key={name} name={name} component={component} />
+            ))}
+          </Stack.Group>
+        )}
+        {status === "onboarding" && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
+        {/* Also offered while signed in, to renew an expired token. A new status closes it. */}
+        <Stack.Screen name="SignIn" navigationKey={status} component={SignInScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,3 @@
+import { MoreScreen } from "../../screens/common/MoreScreen";
+
+export const menuRoutes = { More: MoreScreen };

@@ -2,13 +2,21 @@
 
 from roundbook.controllers import (
     attachments,
+    checklist_answers,
+    inspections,
+    interventions,
     round_stops,
     rounds,
+    time_entries,
 )
 from roundbook.sync.handlers import index_handlers
 
 HANDLER_REGISTRY = index_handlers(
     *attachments.ENTRY_HANDLERS,
+    *checklist_answers.ENTRY_HANDLERS,
+    *inspections.ENTRY_HANDLERS,
+    *interventions.ENTRY_HANDLERS,
     *round_stops.ENTRY_HANDLERS,
     *rounds.ENTRY_HANDLERS,
+    *time_entries.ENTRY_HANDLERS,
 )

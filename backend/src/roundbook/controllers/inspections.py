@@ -122,11 +122,9 @@ def update_inspection(context: WriteContext, row_id: UUID, payload: InspectionUp
 def delete_inspection(context: WriteContext, row_id: UUID, _payload: EmptyPayload) -> None:
     inspection = context.get(Inspection, row_id)
     get_editable_intervention(context, inspection.intervention_id)
-    if (
-        inspection.outcome
-        or context.query(ChecklistAnswer, ChecklistAnswer.inspection_id == row_id)
-        or context.query(Attachment, Attachment.owner_id == row_id)
-    ):
+    answers = context.query(ChecklistAnswer, ChecklistAnswer.inspection_id == row_id)
+    attachments = context.query(Attachment, Attachment.owner_id == row_id)
+    if inspection.outcome or answers or attachments:
         raise InspectionHasWorkError(inspection_id=row_id)
     context.delete(inspection)
 

@@ -59,6 +59,7 @@ def _add_intervention(
         if row_id != expected_id:
             raise DerivedIdMismatchError(row_id=row_id, expected_id=expected_id)
         stop.intervention_id = row_id
+        stop.skip_reason = None
     return context.add(
         Intervention(
             id=row_id,

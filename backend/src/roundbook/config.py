@@ -18,6 +18,8 @@ from pydantic_settings import BaseSettings
 from sqlalchemy import URL, make_url
 
 MIN_SECRET_KEY_LENGTH = 32
+# Comma-separated SHA-256 fingerprints, each as keytool prints it.
+FINGERPRINT_LIST_PATTERN = r"^(([0-9A-F]{2}:){31}[0-9A-F]{2}(, ?|$))*$"
 
 
 class Settings(BaseSettings):
@@ -28,6 +30,14 @@ class Settings(BaseSettings):
     secret_key: SecretStr = Field(min_length=MIN_SECRET_KEY_LENGTH)
     media_root: Path
     public_url: HttpUrl
+    # Optional: the apps that may use the passkeys of PUBLIC_URL's host.
+    ios_app_id: str | None = None
+    android_package_name: str | None = None
+    android_certificate_fingerprints: str = Field(default="", pattern=FINGERPRINT_LIST_PATTERN)
+
+    @property
+    def android_fingerprints(self) -> list[str]:
+        return self.android_certificate_fingerprints.replace(",", " ").split()
 
     @property
     def sqlalchemy_url(self) -> URL:

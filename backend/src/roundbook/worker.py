@@ -1,8 +1,17 @@
 """Entry point of `celery -A roundbook.worker worker` and `celery -A roundbook.worker beat`."""
 
 from celery import Celery
+from celery.schedules import crontab
 
 from roundbook.app import create_app
 
 app: Celery = create_app().extensions["celery"]
-app.conf.update(imports=["roundbook.tasks"], beat_schedule={})
+app.conf.update(
+    imports=["roundbook.tasks"],
+    beat_schedule={
+        "delete_expired_credentials": {
+            "task": "delete_expired_credentials",
+            "schedule": crontab(minute="17"),
+        },
+    },
+)

@@ -25,6 +25,7 @@ RENEWAL_INTERVAL = timedelta(days=1)
 class Identity:
     session_id: UUID
     email: str
+    token: str
     token_expires_at: datetime
     # Null until the address creates or joins an organisation.
     user: User | None
@@ -68,7 +69,7 @@ def authenticate_token(token: str) -> Identity:
     if row is None:
         raise UnauthenticatedError()
     session_id, email, user = row
-    return Identity(session_id, email, datetime.fromtimestamp(claims["exp"], UTC), user)
+    return Identity(session_id, email, token, datetime.fromtimestamp(claims["exp"], UTC), user)
 
 
 def renew_token_if_due(identity: Identity) -> str | None:

@@ -73,7 +73,7 @@ module.exports = {
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND_COLOR },
-    // A restored backup would replay another device's outbox.
+    // The device database holds customer data, which must not reach a personal cloud backup.
     allowBackup: false,
     blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
   },

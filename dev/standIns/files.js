@@ -72,7 +72,8 @@ export const files = {
         signal,
         responseType: "text",
         validateStatus: null,
-        onUploadProgress: ({ progress }) => onProgress?.(progress),
+        onUploadProgress: ({ loaded, total }) =>
+          onProgress?.({ bytesSent: loaded, totalBytes: total }),
       },
     );
     return { status: response.status, body: response.data };

@@ -2,9 +2,9 @@ import { randomInt } from "node:crypto";
 
 import axios from "axios";
 
-/** Returns a value for X-Forwarded-For, so that the caller has its own rate limits. */
+/** Returns a loopback address for X-Forwarded-For, so that the caller has its own rate limits. */
 export function createClientAddress() {
-  return `10.${randomInt(256)}.${randomInt(256)}.${randomInt(1, 255)}`;
+  return `127.${randomInt(1, 256)}.${randomInt(256)}.${randomInt(1, 255)}`;
 }
 
 /** Returns an axios client whose errors name the request and carry the response body. */

@@ -48,7 +48,7 @@ export const files = {
 
   /**
    * Resolves with any HTTP status, and rejects only on a network error or an abort.
-   * onProgress receives a fraction from 0 to 1.
+   * onProgress receives { bytesSent, totalBytes }.
    */
   async upload({ url, headers, path, fields, mimeType, onProgress, signal }) {
     const { status, body } = await getFile(path).upload(url, {
@@ -57,7 +57,7 @@ export const files = {
       parameters: fields,
       headers,
       mimeType,
-      onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),
+      onProgress,
       signal,
     });
     return { status, body };

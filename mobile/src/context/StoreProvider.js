@@ -9,10 +9,22 @@ import { SessionControllerContext, useStore, useSyncEngine } from "./StoreContex
 // Requests to our own server judge connectivity, so netinfo must not probe a third party.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
+/** netinfo also reports the initial state and changes of signal strength; onChange gets neither. */
+function subscribeToNetworkChanges(onChange) {
+  let previousNetwork = null;
+  return NetInfo.addEventListener(({ type, isConnected }) => {
+    const network = `${type}:${isConnected}`;
+    if (previousNetwork !== null && network !== previousNetwork) {
+      onChange();
+    }
+    previousNetwork = network;
+  });
+}
+
 /** Runs syncEngine while the app is in the foreground, and returns the function that ends this. */
 function followAppLifecycle(syncEngine) {
   syncEngine.start();
-  const unsubscribeFromNetwork = NetInfo.addEventListener(syncEngine.resumeSync);
+  const unsubscribeFromNetwork = subscribeToNetworkChanges(syncEngine.handleNetworkChange);
   const appStateSubscription = AppState.addEventListener("change", (appState) => {
     if (appState === "active") {
       syncEngine.start();

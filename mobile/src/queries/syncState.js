@@ -1,7 +1,10 @@
 import { useEffect } from "react";
 import { useStore as useZustandStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
+import { useSession } from "../context/sessionStore";
 import { useSyncEngine } from "../context/StoreContext";
+import { getBadgeState } from "../sync/syncStatus";
 import { useStoreQuery } from "./storeQuery";
 
 const NO_ITEMS = [];
@@ -9,6 +12,19 @@ const NO_ITEMS = [];
 /** Selects from the state that createSyncStatus describes. */
 export function useSyncStatus(selector) {
   return useZustandStore(useSyncEngine().status, selector);
+}
+
+/** Returns what the badge shows: `{state, count, isOnline, isTokenExpired}`. */
+export function useSyncSummary() {
+  const isTokenExpired = useSession((session) => session.isTokenExpired);
+  return useSyncStatus(
+    useShallow((status) => ({
+      state: getBadgeState(status, isTokenExpired),
+      count: status.pendingCount || status.attentionCount,
+      isOnline: status.isOnline,
+      isTokenExpired,
+    })),
+  );
 }
 
 /** False until the first pull has finished; until then a missing row may yet arrive. */

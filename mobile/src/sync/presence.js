@@ -94,6 +94,7 @@ export function createPresence(store, socket) {
     clearInterval(heartbeatTimer);
     state.setState({}, true);
   });
+  store.events.on("reload", () => listInterventionIds().forEach(refetchIntervention));
   // The server refuses a join until it has the intervention, that is, until its start has settled.
   store.events.on("commit", (tables) => {
     if (tables.includes("interventions")) {

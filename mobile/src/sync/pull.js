@@ -15,7 +15,7 @@ export async function pullPage(store, signal) {
     await writeValue(transaction, "sync_state", "epoch", page.epoch);
     await writeValue(transaction, "sync_state", "clock_offset_ms", clockOffsetMs);
     if (!page.has_more) {
-      await writeValue(transaction, "sync_state", "last_pulled_at", page.server_time);
+      await writeValue(transaction, "sync_state", "last_pulled_at", store.clock.getTimestamp());
     }
   });
   return page;

@@ -70,4 +70,5 @@ export async function finishReload(store) {
     await rebuildVisibleRows(transaction, rowKeys);
     await writeValue(transaction, "sync_state", "is_reloading", null);
   });
+  store.events.emit("reload");
 }

@@ -12,7 +12,8 @@ import { getConfirmedRow } from "./visibleRows";
 
 /**
  * Opens one user's data: reads, writes through the outbox, drafts and attachment files.
- * `events` emits "commit" with the changed tables, and "enqueue" when there is work to send.
+ * `events` emits "commit" with the changed tables, "enqueue" when there is work to send, and
+ * "reload" after the confirmed rows were replaced.
  * @param {object} options
  * @param {import("expo-sqlite").SQLiteDatabase} options.connection
  * @param {object} options.files the platform's file adapter

@@ -19,9 +19,9 @@ const PULL_INTERVAL_MS = 30_000;
  */
 export async function createSyncEngine(store, { getToken }) {
   const status = createSyncStatus();
-  const abortController = new AbortController();
-  const { signal } = abortController;
-  const canSync = () => !signal.aborted && getToken() !== null;
+  const canSync = () => !isStopped && getToken() !== null;
+  let abortController = new AbortController();
+  let isStopped = false;
   let isStarted = false;
   let failureCount = 0;
   let retryTimer = null;
@@ -44,7 +44,7 @@ export async function createSyncEngine(store, { getToken }) {
   function createBackgroundTask(task) {
     return createSerialTask(async () => {
       try {
-        if (!signal.aborted) {
+        if (!isStopped) {
           await task();
         }
       } catch (error) {
@@ -55,11 +55,13 @@ export async function createSyncEngine(store, { getToken }) {
 
   const countTask = createBackgroundTask(async () => status.setState(await readSyncCounts(store)));
   const evictionTask = createBackgroundTask(() => evictExpiredData(store));
-  const downloadTask = createBackgroundTask(() => downloadOfflineFiles(store, signal));
+  const downloadTask = createBackgroundTask(() =>
+    downloadOfflineFiles(store, abortController.signal),
+  );
 
   const uploadTask = createBackgroundTask(async () => {
     clearTimeout(uploadTimer);
-    const retryDelayMs = canSync() ? await uploader.uploadDueFiles(signal) : null;
+    const retryDelayMs = canSync() ? await uploader.uploadDueFiles(abortController.signal) : null;
     if (retryDelayMs !== null && isStarted) {
       uploadTimer = setTimeout(uploadTask.run, retryDelayMs);
     }
@@ -69,6 +71,7 @@ export async function createSyncEngine(store, { getToken }) {
     if (!canSync()) {
       return;
     }
+    const { signal } = abortController;
     clearTimeout(retryTimer);
     status.setState({ isSyncing: true });
     try {
@@ -79,7 +82,10 @@ export async function createSyncEngine(store, { getToken }) {
         uploadTask.run();
       }
     } catch (error) {
-      handleSyncFailure(error);
+      // After an abort the engine has either stopped or already requested the next run.
+      if (!signal.aborted) {
+        handleSyncFailure(error);
+      }
     }
   });
 
@@ -124,7 +130,7 @@ export async function createSyncEngine(store, { getToken }) {
     }
   }
 
-  /** Resets the backoff and syncs. Call on a change of network and on foregrounding. */
+  /** Resets the backoff and syncs.  */
   function resumeSync() {
     if (isStarted && canSync()) {
       failureCount = 0;
@@ -134,6 +140,14 @@ export async function createSyncEngine(store, { getToken }) {
       }
       pullAndDownload();
     }
+  }
+
+  /** Connections on the previous network would hang until their timeouts, so they end here. */
+  function handleNetworkChange() {
+    abortController.abort();
+    abortController = new AbortController();
+    realtime.disconnect();
+    resumeSync();
   }
 
   /** Pushes, pulls and transfers files once, ignoring the backoff. Failures are in `status`. */
@@ -165,6 +179,7 @@ export async function createSyncEngine(store, { getToken }) {
   /** Ends the engine for good, and resolves when it no longer uses the store. */
   async function stop() {
     isStarted = false;
+    isStopped = true;
     abortController.abort();
     enterBackground();
     clearTimeout(retryTimer);
@@ -181,5 +196,14 @@ export async function createSyncEngine(store, { getToken }) {
   });
   await countTask.run();
 
-  return { status, realtime, start, stop, enterBackground, resumeSync, syncNow };
+  return {
+    status,
+    realtime,
+    start,
+    stop,
+    enterBackground,
+    resumeSync,
+    handleNetworkChange,
+    syncNow,
+  };
 }

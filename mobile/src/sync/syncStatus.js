@@ -49,14 +49,14 @@ export async function hasUnsentWork(reader) {
 
 /**
  * Returns the one state that the badge shows.
- * @returns {"signIn" | "attention" | "pending" | "offline" | "syncing" | "upToDate"}
+ * @returns {"pending" | "signIn" | "attention" | "offline" | "upToDate" | "syncing" | "problem"}
  */
 export function getBadgeState(status, isTokenExpired) {
-  if (isTokenExpired) {
-    return "signIn";
-  }
   if (status.pendingCount > 0) {
     return "pending";
+  }
+  if (isTokenExpired) {
+    return "signIn";
   }
   if (status.attentionCount > 0) {
     return "attention";
@@ -64,5 +64,8 @@ export function getBadgeState(status, isTokenExpired) {
   if (!status.isOnline) {
     return "offline";
   }
-  return status.isPullComplete ? "upToDate" : "syncing";
+  if (status.isPullComplete) {
+    return "upToDate";
+  }
+  return status.lastError === null ? "syncing" : "problem";
 }

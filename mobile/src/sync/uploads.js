@@ -15,6 +15,19 @@ function listReadyUploads(store) {
   );
 }
 
+/** The server has no use for the bytes of an attachment that was deleted before its upload. */
+function cancelDeletedUploads(store) {
+  return store.runTransaction((transaction) =>
+    transaction.write(
+      "uploads",
+      `DELETE FROM uploads WHERE status IN ('queued', 'failed') AND EXISTS (
+         SELECT 1 FROM confirmed_rows
+         WHERE table_name = 'attachments' AND row_id = attachment_id AND data IS NULL AND seq > 0
+       )`,
+    ),
+  );
+}
+
 function updateUpload(store, attachmentId, { status, attemptCount, error = null }) {
   const errorJson = error && JSON.stringify({ ...error, message: error.message });
   return store.runTransaction((transaction) =>
@@ -66,8 +79,7 @@ export function createUploader(store, { checkConnection, onProgress }) {
         path,
         mimeType,
         signal,
-        onProgress: ({ bytesSent, totalBytes }) =>
-          onProgress({ attachmentId, fraction: totalBytes > 0 ? bytesSent / totalBytes : 0 }),
+        onProgress: (fraction) => onProgress({ attachmentId, fraction }),
       });
       // A captive portal also answers 200, so only the attachment's id proves receipt.
       const isReceived = status < 300 && attempt(JSON.parse, body)?.id === attachmentId;
@@ -91,7 +103,9 @@ export function createUploader(store, { checkConnection, onProgress }) {
 
   /** Tries each upload that is due. Returns the delay until the next retry, or null. */
   async function uploadDueFiles(signal) {
-    for (const upload of await listReadyUploads(store)) {
+    await cancelDeletedUploads(store);
+    const uploads = await listReadyUploads(store);
+    for (const upload of uploads) {
       if (retryTimeByAttachmentId.get(upload.attachmentId) > Date.now()) {
         continue;
       }
@@ -106,7 +120,9 @@ export function createUploader(store, { checkConnection, onProgress }) {
         return null;
       }
     }
-    const retryTimes = [...retryTimeByAttachmentId.values()];
+    const retryTimes = uploads.flatMap(
+      ({ attachmentId }) => retryTimeByAttachmentId.get(attachmentId) ?? [],
+    );
     return retryTimes.length > 0 ? Math.min(...retryTimes) - Date.now() : null;
   }
 

@@ -1,0 +1,3 @@
+import { SyncLogScreen } from "../../screens/common/SyncLogScreen";
+
+export const syncRoutes = { SyncLog: SyncLogScreen };

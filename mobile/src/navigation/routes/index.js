@@ -1,6 +1,8 @@
 import { menuRoutes } from "./menuRoutes";
+import { syncRoutes } from "./syncRoutes";
 
 /** Every screen of a signed-in member, by route name. */
 export const routes = {
   ...menuRoutes,
+  ...syncRoutes,
 };

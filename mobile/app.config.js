@@ -27,7 +27,9 @@ const plugins = [
   "expo-background-task",
   ["expo-camera", { cameraPermission, microphonePermission }],
   ["expo-image-picker", { cameraPermission, microphonePermission, photosPermission }],
-  ["expo-localization", { supportsRTL: true, supportedLocales: ["en", "ar"] }],
+  // React Native allows right-to-left layout by default. With supportsRTL, iOS would reset the
+  // direction to the device's language on each start, undoing the app's language setting.
+  ["expo-localization", { supportedLocales: ["en", "ar"] }],
   [
     "expo-location",
     {

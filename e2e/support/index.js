@@ -1,0 +1,8 @@
+export { expect } from "@playwright/test";
+
+export { createOrganisation, createUniqueEmail, signIn } from "../../dev/testing/accounts";
+export { insertRow, pullRows, pushEntries } from "../../dev/testing/entries";
+export { extractPdfText } from "../../dev/testing/pdf";
+export * from "./device";
+export { test } from "./fixtures";
+export { captureScreen } from "./screenshots";

@@ -1,0 +1,18 @@
+import path from "node:path";
+
+import { test } from "@playwright/test";
+
+import { ROOT_DIRECTORY } from "../../dev/stack/paths";
+
+/** Saves the page as artifacts/screenshots/<variant>/<name>.png. */
+export async function captureScreen(page, name) {
+  const variantName = test.info().project.name || "e2e";
+  await page.evaluate(async () => {
+    await document.fonts.ready;
+    await Promise.allSettled([...document.images].map((image) => image.decode()));
+  });
+  await page.screenshot({
+    path: path.join(ROOT_DIRECTORY, "artifacts/screenshots", variantName, `${name}.png`),
+    animations: "disabled",
+  });
+}

@@ -10,6 +10,7 @@ from typing import IO
 from uuid import UUID
 
 from roundbook.config import get_settings
+from roundbook.controllers.deliveries import enqueue_waiting_deliveries
 from roundbook.database.base import db
 from roundbook.database.models import Attachment, User
 from roundbook.domain.enums import UploadState
@@ -86,4 +87,5 @@ def store_upload(user: User, attachment_id: UUID, sha256: str, stream: IO[bytes]
         attachment = context.get(Attachment, attachment_id)
         is_first_upload = attachment.upload_state is not UploadState.UPLOADED
         attachment.upload_state = UploadState.UPLOADED
+        enqueue_waiting_deliveries(context, attachment)
     return is_first_upload

@@ -58,6 +58,7 @@ class Delivery(SyncedRow):
         build_reference("attachment_id", "attachments"),
         build_reference("created_by", "users"),
         Index("ix_deliveries_queued", "created_at", postgresql_where=text("send_state = 'queued'")),
+        Index(None, "created_by", "created_at"),
     )
 
     intervention_id: Mapped[UUID] = mapped_column(index=True)
@@ -71,8 +72,10 @@ class Delivery(SyncedRow):
     send_state: Mapped[SendState]
     error_code: Mapped[str | None]
     attempt_count: Mapped[int] = mapped_column(default=0)
+    # No worker takes the delivery before this time: a running attempt's lease, or a retry delay.
+    next_attempt_at: Mapped[datetime | None]
     sent_at: Mapped[datetime | None]
-    # Set when the office dismisses a failure under Needs attention.
+    # Set on a failure when it is resent, or when the office dismisses it under Needs attention.
     dismissed_at: Mapped[datetime | None]
     created_by: Mapped[UUID]
     created_at: Mapped[datetime]

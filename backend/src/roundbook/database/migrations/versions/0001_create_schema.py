@@ -1100,6 +1100,7 @@ def upgrade() -> None:
         ),
         sa.Column("error_code", sa.Text(), nullable=True),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("dismissed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_by", sa.Uuid(), nullable=False),
@@ -1129,6 +1130,12 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_deliveries_attachment_id"), "deliveries", ["attachment_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_deliveries_created_by_created_at"),
+        "deliveries",
+        ["created_by", "created_at"],
+        unique=False,
     )
     op.create_index(op.f("ix_deliveries_document_id"), "deliveries", ["document_id"], unique=False)
     op.create_index(

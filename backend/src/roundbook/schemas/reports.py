@@ -30,3 +30,11 @@ class ReportCreate(RequestModel):
     signature: AttachmentMetadata
     pdf: PdfMetadata
     delivery: ReportDelivery | None = None
+
+
+class ReportHistoryQuery(RequestModel):
+    site_id: UUID | None = None
+    search: ShortText = Field(
+        default="", description="Each word must occur in the site's or signer's name, or the id."
+    )
+    cursor: UUID | None = Field(default=None, description="`next_cursor` of the previous page.")

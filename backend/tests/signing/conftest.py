@@ -1,0 +1,8 @@
+import pytest
+
+from tests.support.signing import Visit
+
+
+@pytest.fixture
+def visit(organisation, technician_client):
+    return Visit(organisation, technician_client)

@@ -48,7 +48,8 @@ def _list_unbilled_lines(context: WriteContext, signing: ReportCreate) -> list[J
             "unit_price_minor": line.unit_price_minor,
         }
         for line in context.query(PartLine, PartLine.intervention_id == signing.intervention_id)
-        if line.is_billable and (unbilled_quantity := line.qty - billed_quantities.get(line.id, 0)) > 0
+        if line.is_billable
+        and (unbilled_quantity := line.qty - billed_quantities.get(line.id, 0)) > 0
     ]
 
 

@@ -5,6 +5,7 @@ from roundbook.routes import (
     invitations,
     organisations,
     passkeys,
+    reports,
     rounds,
     sync,
 )
@@ -16,6 +17,7 @@ BLUEPRINTS = [
     invitations.blueprint,
     organisations.blueprint,
     passkeys.blueprint,
+    reports.blueprint,
     rounds.blueprint,
     sync.blueprint,
 ]

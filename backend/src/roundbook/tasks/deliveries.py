@@ -50,7 +50,9 @@ def _send_document(attempt: DeliveryAttempt) -> DeliveryErrorCode | None:
             template_name="delivery",
             language=attempt.delivery.language,
             values=values,
-            attachments=[MailAttachment(file_name, pdf.mime_type, get_media_path(pdf).read_bytes())],
+            attachments=[
+                MailAttachment(file_name, pdf.mime_type, get_media_path(pdf).read_bytes())
+            ],
             reply_to=attempt.sender.email,
         )
     except OSError as error:

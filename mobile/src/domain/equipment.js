@@ -1,4 +1,5 @@
-import { getDeadlineBucket } from "./dates";
+import { addMonthsToDate, getDeadlineBucket } from "./dates";
+import { deriveEquipmentDeadlineId } from "./derivedIds";
 import { listScanCodes } from "./scanCodes";
 
 const DEFAULT_ICON_NAME = "cube";
@@ -50,4 +51,16 @@ export function getEquipmentIdentifier(equipment) {
 /** Comparator for the order in which a technician walks past the units of one system. */
 export function compareByWalkOrder(first, second) {
   return first.sort_index - second.sort_index || (first.id < second.id ? -1 : 1);
+}
+
+/** Returns the `equipment_deadlines` rows that new `equipment` gets from `template`. */
+export function buildDefaultDeadlines(equipment, template) {
+  return (template?.default_deadlines ?? []).map(({ label, interval_months }, index) => ({
+    id: deriveEquipmentDeadlineId(equipment.id, index),
+    equipment_id: equipment.id,
+    label,
+    interval_months,
+    last_done: null,
+    next_due: addMonthsToDate(equipment.created_on, interval_months),
+  }));
 }

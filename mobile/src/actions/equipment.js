@@ -50,20 +50,19 @@ export async function createEquipment(store, { values, replacedEquipment, interv
     ...pick(replacedEquipment, [...SCAN_CODE_FIELDS, "sort_index"]),
     ...trimValues(values),
     id: store.createId(),
+    created_on: await getToday(store),
   };
   await assertCodesAreFree(store, row, replacedEquipment?.id);
   row.sort_index ??= await getNextSortIndex(store, row.system_id);
 
   const { site_id } = await store.getRow("systems", row.system_id);
   const template = await store.getRow("checklist_templates", row.checklist_template_id);
-  const createdOn = await getToday(store);
   const markerSource = replacedEquipment?.site_id === site_id ? replacedEquipment : EMPTY_MARKER;
   const equipment = {
     ...row,
     ...pick(markerSource, Object.keys(EMPTY_MARKER)),
     site_id,
-    created_on: createdOn,
-    next_due: calculateNextDue({ ...row, created_on: createdOn }),
+    next_due: calculateNextDue(row),
     last_outcome: null,
     retired_on: null,
   };

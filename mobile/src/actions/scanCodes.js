@@ -10,13 +10,17 @@ export async function assertCodesAreFree(store, values, allowedOwnerId) {
   for (const { field, code } of listScanCodes(values)) {
     const owner = await findEquipmentByCode(store, code);
     if (owner && owner.id !== allowedOwnerId) {
-      throw new CodedError("duplicate_code", `${field} "${code}" belongs to equipment ${owner.id}`, {
-        field,
-        code,
-        owner_id: owner.id,
-        owner_name: [owner.type, owner.serial, owner.location].filter(Boolean).join(" · "),
-        site_name: owner.site_name,
-      });
+      throw new CodedError(
+        "duplicate_code",
+        `${field} "${code}" belongs to equipment ${owner.id}`,
+        {
+          field,
+          code,
+          owner_id: owner.id,
+          owner_name: [owner.type, owner.serial, owner.location].filter(Boolean).join(" · "),
+          site_name: owner.site_name,
+        },
+      );
     }
   }
 }

@@ -1,6 +1,6 @@
 import { CodedError } from "../domain/errors";
 import { listScanCodes } from "../domain/scanCodes";
-import { findEquipmentByCode } from "../queries/scanCodes";
+import { findEquipmentByCode } from "../queries/equipmentCodes";
 
 /**
  * Throws `duplicate_code` if a code in `values` belongs to equipment other than `allowedOwnerId`.
@@ -10,6 +10,7 @@ export async function assertCodesAreFree(store, values, allowedOwnerId) {
   for (const { field, code } of listScanCodes(values)) {
     const owner = await findEquipmentByCode(store, code);
     if (owner && owner.id !== allowedOwnerId) {
+      const site = await store.getRow("sites", owner.site_id);
       throw new CodedError(
         "duplicate_code",
         `${field} "${code}" belongs to equipment ${owner.id}`,
@@ -18,7 +19,7 @@ export async function assertCodesAreFree(store, values, allowedOwnerId) {
           code,
           owner_id: owner.id,
           owner_name: [owner.type, owner.serial, owner.location].filter(Boolean).join(" · "),
-          site_name: owner.site_name,
+          site_name: site?.name,
         },
       );
     }

@@ -1,0 +1,111 @@
+import { buildSearchCondition } from "../database/search";
+import { HAS_OPEN_DEFECT_COLUMN } from "./equipment";
+import { usePagedStoreQuery, useStoreQuery } from "./storeQuery";
+
+/** Lists sites by name, retired ones last, with the counts of their equipment in service. */
+export function listSites(store, { searchText, today, includesRetired, limit }) {
+  const search = buildSearchCondition("search_text", searchText);
+  return store.queryRows(
+    `SELECT s.data,
+       (SELECT count(*) FROM equipment WHERE site_id = s.id AND retired_on IS NULL)
+         AS equipment_count,
+       (SELECT count(*) FROM equipment WHERE site_id = s.id AND next_due < ? AND retired_on IS NULL)
+         AS overdue_count,
+       (SELECT count(DISTINCT e.id) FROM defects AS d CROSS JOIN equipment AS e
+          ON e.id = d.equipment_id
+        WHERE d.site_id = s.id AND d.resolved_at IS NULL AND e.retired_on IS NULL)
+         AS defective_count
+     FROM (
+       SELECT id, data FROM sites WHERE (? OR retired_on IS NULL) AND ${search.sql}
+       ORDER BY retired_on IS NOT NULL, name, id LIMIT ?
+     ) AS s`,
+    [today, includesRetired ? 1 : 0, ...search.params, limit],
+  );
+}
+
+export function useSites({ searchText, today, includesRetired = false }) {
+  return usePagedStoreQuery({
+    key: ["sites", searchText, today, includesRetired],
+    tables: ["sites", "equipment", "defects"],
+    read: (store, limit) => listSites(store, { searchText, today, includesRetired, limit }),
+  });
+}
+
+/** `data` is the number of sites in service. */
+export function useSiteCount() {
+  return useStoreQuery({
+    key: ["siteCount"],
+    tables: ["sites"],
+    read: (store) => store.queryValue("SELECT count(*) FROM sites WHERE retired_on IS NULL"),
+  });
+}
+
+/** Lists a site's systems by name, retired ones included, each with its `equipment_count`. */
+export function listSystems(store, siteId) {
+  return store.queryRows(
+    `SELECT data, (SELECT count(*) FROM equipment WHERE system_id = systems.id) AS equipment_count
+     FROM systems WHERE site_id = ? ORDER BY name, id`,
+    [siteId],
+  );
+}
+
+export function useSystems(siteId) {
+  return useStoreQuery({
+    key: ["systems", siteId],
+    tables: ["systems", "equipment"],
+    read: (store) => listSystems(store, siteId),
+  });
+}
+
+/** Returns `{ site, systems, equipment }`, or null. Retired rows are included. */
+export async function getSiteDetail(store, siteId) {
+  const site = await store.queryRow(
+    `SELECT data,
+       EXISTS (SELECT 1 FROM systems WHERE site_id = sites.id)
+         OR EXISTS (SELECT 1 FROM interventions WHERE site_id = sites.id)
+         OR EXISTS (SELECT 1 FROM round_stops WHERE site_id = sites.id)
+         OR EXISTS (SELECT 1 FROM floor_plans WHERE site_id = sites.id) AS is_in_use
+     FROM sites WHERE id = ?`,
+    [siteId],
+  );
+  if (!site) return null;
+  const equipment = await store.queryRows(
+    `SELECT e.data, e.search_text, ${HAS_OPEN_DEFECT_COLUMN} FROM equipment AS e
+     WHERE e.site_id = ?`,
+    [siteId],
+  );
+  return { site, systems: await listSystems(store, siteId), equipment };
+}
+
+export function useSiteDetail(siteId) {
+  return useStoreQuery({
+    key: ["siteDetail", siteId],
+    tables: [
+      "sites",
+      "systems",
+      "equipment",
+      "defects",
+      "interventions",
+      "round_stops",
+      "floor_plans",
+    ],
+    read: (store) => getSiteDetail(store, siteId),
+  });
+}
+
+/** `data` says which steps towards the first round are done, and holds `first_site_id`. */
+export function useSetupProgress() {
+  return useStoreQuery({
+    key: ["setupProgress"],
+    tables: ["sites", "checklist_templates", "equipment", "invitations", "users", "rounds"],
+    read: (store) =>
+      store.queryRow(
+        `SELECT (SELECT id FROM sites WHERE retired_on IS NULL LIMIT 1) AS first_site_id,
+           EXISTS (SELECT 1 FROM checklist_templates) AS has_checklist,
+           EXISTS (SELECT 1 FROM equipment) AS has_equipment,
+           EXISTS (SELECT 1 FROM invitations WHERE status = 'pending')
+             OR (SELECT count(*) FROM users) > 1 AS has_colleague,
+           EXISTS (SELECT 1 FROM rounds) AS has_round`,
+      ),
+  });
+}

@@ -1,36 +1,48 @@
 import merge from "lodash/merge";
 
+import arChecklistTemplates from "./ar/checklistTemplates.json";
 import arCommon from "./ar/common.json";
+import arEquipment from "./ar/equipment.json";
 import arNavigation from "./ar/navigation.json";
 import arPlatform from "./ar/platform.json";
 import arReportDocument from "./ar/reportDocument.json";
 import arRounds from "./ar/rounds.json";
+import arSites from "./ar/sites.json";
 import arSync from "./ar/sync.json";
+import enChecklistTemplates from "./en/checklistTemplates.json";
 import enCommon from "./en/common.json";
+import enEquipment from "./en/equipment.json";
 import enNavigation from "./en/navigation.json";
 import enPlatform from "./en/platform.json";
 import enReportDocument from "./en/reportDocument.json";
 import enRounds from "./en/rounds.json";
+import enSites from "./en/sites.json";
 import enSync from "./en/sync.json";
 
 /** Translations by language. Each feature has one file per language. */
 export const translations = {
   ar: merge(
     {},
+    arChecklistTemplates,
     arCommon,
+    arEquipment,
     arNavigation,
     arPlatform,
     arReportDocument,
     arRounds,
+    arSites,
     arSync,
   ),
   en: merge(
     {},
+    enChecklistTemplates,
     enCommon,
+    enEquipment,
     enNavigation,
     enPlatform,
     enReportDocument,
     enRounds,
+    enSites,
     enSync,
   ),
 };

@@ -32,7 +32,7 @@ class ScanCodeIndex:
             ScanCode.org_id == self._context.org_id, ScanCode.normalized_code.in_(missing_codes)
         )
         self._owner_ids.update(dict.fromkeys(missing_codes))
-        self._owner_ids.update(db.session.execute(statement).tuples().all())
+        self._owner_ids.update(db.session.execute(statement).all())
 
     def find_owner_id(self, code: str) -> UUID | None:
         self.preload([code])

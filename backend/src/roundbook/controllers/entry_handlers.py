@@ -3,7 +3,9 @@
 from roundbook.controllers import (
     attachments,
     checklist_answers,
+    checklist_templates,
     deliveries,
+    equipment,
     inspections,
     interventions,
     members,
@@ -11,6 +13,7 @@ from roundbook.controllers import (
     reports,
     round_stops,
     rounds,
+    sites,
     time_entries,
 )
 from roundbook.sync.handlers import index_handlers
@@ -18,7 +21,9 @@ from roundbook.sync.handlers import index_handlers
 HANDLER_REGISTRY = index_handlers(
     *attachments.ENTRY_HANDLERS,
     *checklist_answers.ENTRY_HANDLERS,
+    *checklist_templates.ENTRY_HANDLERS,
     *deliveries.ENTRY_HANDLERS,
+    *equipment.ENTRY_HANDLERS,
     *inspections.ENTRY_HANDLERS,
     *interventions.ENTRY_HANDLERS,
     *members.ENTRY_HANDLERS,
@@ -26,5 +31,6 @@ HANDLER_REGISTRY = index_handlers(
     *reports.ENTRY_HANDLERS,
     *round_stops.ENTRY_HANDLERS,
     *rounds.ENTRY_HANDLERS,
+    *sites.ENTRY_HANDLERS,
     *time_entries.ENTRY_HANDLERS,
 )

@@ -115,3 +115,11 @@ export function getOutcome(checklist) {
   if (getItemStates(checklist).includes("failed")) return "failed";
   return findBlockers(checklist).length === 0 ? "passed" : null;
 }
+
+/** The items that "All fine" answers. It never overwrites an answer. */
+export function listOpenYesNoItems({ items, currentAnswers }) {
+  return items.filter(
+    (item) =>
+      item.type === "bool" && getItemState(item, currentAnswers.get(item.key)) === "unanswered",
+  );
+}

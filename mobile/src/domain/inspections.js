@@ -1,5 +1,13 @@
-import { countAnsweredItems, findBlockers, getCurrentAnswers, getOutcome } from "./checklists";
+import {
+  countAnsweredItems,
+  findBlockers,
+  getCurrentAnswers,
+  getOutcome,
+  listOpenYesNoItems,
+} from "./checklists";
 import { deriveInspectionId } from "./derivedIds";
+import { compareByWalkOrder } from "./equipment";
+import { foldSearchText } from "./searchText";
 
 /** The row that the server creates when equipment joins an intervention. */
 export function buildInspection({ interventionId, equipmentId, checklistVersionId, isScanned }) {
@@ -32,5 +40,44 @@ export function summarizeInspection({ inspection, equipment, items, answers }) {
     isWithdrawn,
     answeredCount: countAnsweredItems(checklist),
     itemCount: items.length,
+    openYesNoCount: listOpenYesNoItems(checklist).length,
   };
+}
+
+// A unit is an inspection's summary with its `id`, `equipment`, `systemName` and `searchText`.
+
+export function isUnitToDo(unit) {
+  return unit.blockers.length > 0;
+}
+
+/** A failed unit whose checklist is incomplete is both to do and a defect. */
+export const UNIT_FILTERS = {
+  toDo: isUnitToDo,
+  defects: (unit) => unit.outcome === "failed",
+  done: (unit) => !isUnitToDo(unit) && unit.outcome !== "failed",
+};
+
+/** Orders units by system, and in walk order within a system. */
+export function compareUnits(first, second) {
+  return (
+    first.systemName.localeCompare(second.systemName) ||
+    first.equipment.system_id.localeCompare(second.equipment.system_id) ||
+    compareByWalkOrder(first.equipment, second.equipment)
+  );
+}
+
+export function filterUnits(units, { filterName, searchText }) {
+  const words = foldSearchText(searchText).split(/\s+/);
+  return units.filter(
+    (unit) =>
+      (!filterName || UNIT_FILTERS[filterName](unit)) &&
+      words.every((word) => unit.searchText.includes(word)),
+  );
+}
+
+/** Returns the next unit to do after `inspectionId`, wrapping around, or null. */
+export function findNextUnit(units, inspectionId) {
+  const index = units.findIndex((unit) => unit.id === inspectionId);
+  const otherUnits = [...units.slice(index + 1), ...units.slice(0, Math.max(index, 0))];
+  return otherUnits.find(isUnitToDo) ?? null;
 }

@@ -10,7 +10,8 @@ async function openFile({ uri, mimeType, fileName }) {
 
   const dialog = Object.assign(document.createElement("dialog"), { ariaLabel: fileName });
   dialog.dataset.uri = uri;
-  dialog.style.cssText = "width: 100%; height: 100%; max-width: 900px; padding: 0; border: 0";
+  dialog.style.cssText =
+    "width: 100%; height: 100%; max-width: 900px; max-height: none; padding: 0; border: 0";
   dialog.innerHTML = `
     <form method="dialog" style="position: absolute; top: 8px; right: 8px">
       <button style="padding: 12px 20px; font: 16px system-ui">Close</button>

@@ -57,7 +57,7 @@ export function FormScreen({
     } finally {
       isSavingRef.current = false;
     }
-    await scrollToFirstError();
+    scrollToFirstError();
   }
 
   const footer = (

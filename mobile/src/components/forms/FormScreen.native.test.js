@@ -1,6 +1,6 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useForm } from "react-hook-form";
 
 import { UiProvider } from "../../context/UiProvider";
@@ -47,7 +47,8 @@ function renderForm(saveValues = jest.fn()) {
 }
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
 }
 
 function typeName(name) {

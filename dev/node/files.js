@@ -39,7 +39,7 @@ export function createNodeFiles(documentDirectory, httpClient = axios) {
       form.append("file", new Blob([bytes], { type: mimeType }), path.basename(relativePath));
       const options = { headers, signal, responseType: "text", validateStatus: null };
       const response = await httpClient.post(url, form, options);
-      onProgress?.(1);
+      onProgress?.({ bytesSent: bytes.length, totalBytes: bytes.length });
       return { status: response.status, body: response.data };
     },
 

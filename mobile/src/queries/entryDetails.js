@@ -37,7 +37,8 @@ export async function readEntryDetails(store, { table, rowId, payload }) {
   const equipment = await findRelatedRow("equipment", row.equipment_id ?? inspection?.equipment_id);
   const plan = await findRelatedRow("floor_plans", row.plan_id);
   const siteId = row.site_id ?? intervention?.site_id ?? equipment?.site_id ?? plan?.site_id;
-  const version = await findRelatedRow("checklist_versions", row.checklist_version_id);
+  const versionId = row.checklist_version_id ?? inspection?.checklist_version_id;
+  const version = await findRelatedRow("checklist_versions", versionId);
   const attachmentIds = await store.queryValues(
     `SELECT attachment_id FROM uploads WHERE mime_type = 'image/jpeg' AND entry_position IN (
        SELECT position FROM outbox WHERE row_id = ? AND table_name = ?
@@ -48,7 +49,7 @@ export async function readEntryDetails(store, { table, rowId, payload }) {
     row,
     equipment,
     site: await findRelatedRow("sites", siteId),
-    checklistItem: version?.items?.find(({ key }) => key === row.item_key) ?? null,
+    checklistItems: version?.items ?? [],
     photoIds: [...new Set(attachmentIds)],
   };
 }

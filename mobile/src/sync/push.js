@@ -7,6 +7,11 @@ import { assertSameEpoch, isCursorExpired } from "./reload";
 
 const MAX_BATCH_SIZE = 200;
 const OUTBOX_STATUS_BY_RESULT = { accepted: "settled", conflict: "conflict", rejected: "rejected" };
+const ENTRY_TOO_LARGE = {
+  code: "batch_too_large",
+  message: "Status 413 for one entry",
+  details: {},
+};
 
 function serializeEntry({ id, table, rowId, op, payload, createdAt }) {
   return { id, table, row_id: rowId, op, payload, created_at: createdAt };
@@ -101,7 +106,7 @@ export function createPusher(store) {
       await countAttempt(entries);
       throw error;
     }
-    await markFailed(entries, error);
+    await markFailed(entries, isTooLarge ? ENTRY_TOO_LARGE : error);
   }
 
   return async function pushBatch(signal) {

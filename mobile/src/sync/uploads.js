@@ -79,7 +79,8 @@ export function createUploader(store, { checkConnection, onProgress }) {
         path,
         mimeType,
         signal,
-        onProgress: (fraction) => onProgress({ attachmentId, fraction }),
+        onProgress: ({ bytesSent, totalBytes }) =>
+          onProgress({ attachmentId, fraction: totalBytes > 0 ? bytesSent / totalBytes : 0 }),
       });
       // A captive portal also answers 200, so only the attachment's id proves receipt.
       const isReceived = status < 300 && attempt(JSON.parse, body)?.id === attachmentId;

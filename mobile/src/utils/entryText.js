@@ -61,8 +61,9 @@ function formatValue(field, value, context) {
   }
 }
 
-function describeAnswer({ value, is_not_applicable }, checklistItem, context) {
+function describeAnswer({ item_key, value, is_not_applicable }, checklistItems, context) {
   const { t } = context;
+  const checklistItem = checklistItems.find(({ key }) => key === item_key);
   const label = checklistItem?.label ?? t("sync.answer");
   if (is_not_applicable) {
     return { label, text: t("sync.notApplicable") };
@@ -79,7 +80,7 @@ function describeAnswer({ value, is_not_applicable }, checklistItem, context) {
  * @param {{t: Function, format: object, currency: string}} context
  * @returns {{label: string, text: string}[]}
  */
-export function describeEntryFields({ table, op, payload }, { checklistItem }, context) {
+export function describeEntryFields({ table, op, payload }, { checklistItems }, context) {
   const fields = Object.entries(payload ?? {})
     .filter(([, value]) => op === "update" || (value !== null && value !== ""))
     .map(([field, value]) => ({
@@ -87,7 +88,6 @@ export function describeEntryFields({ table, op, payload }, { checklistItem }, c
       text: formatValue(field, value, context),
     }))
     .filter(({ label, text }) => label && text);
-  return table === "checklist_answers"
-    ? [describeAnswer(payload, checklistItem, context), ...fields]
-    : fields;
+  const answers = table === "checklist_answers" ? [payload] : (payload?.answers ?? []);
+  return [...answers.map((answer) => describeAnswer(answer, checklistItems, context)), ...fields];
 }

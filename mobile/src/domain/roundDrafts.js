@@ -3,7 +3,7 @@ import isEqual from "lodash/isEqual";
 import keyBy from "lodash/keyBy";
 import pick from "lodash/pick";
 
-const ROUND_FIELDS = ["date", "name", "technician_ids"];
+export const ROUND_FIELDS = ["date", "name", "technician_ids"];
 const WINDOW_FIELDS = ["window_start", "window_end"];
 const STOP_FIELDS = ["id", "site_id", ...WINDOW_FIELDS, "equipment_ids"];
 

@@ -1,4 +1,5 @@
 import { addDaysToDate, DUE_SOON_DAY_COUNT } from "./dates";
+import { isOfficeRole } from "./roles";
 
 /**
  * Selects the equipment that a stop covers, in the order of `siteEquipment`.
@@ -73,4 +74,10 @@ export function getRoundStatus(stopStates) {
 export function findNextStop(stops) {
   const remainingStops = stops.filter((stop) => !isStopFinished(stop.state));
   return remainingStops.find((stop) => isStopStarted(stop.state)) ?? remainingStops[0];
+}
+
+/** Whether `user` may start and skip the stops of `round`. */
+export function canWorkOnRound(user, round) {
+  if (user.role === "technician") return round.technician_ids.includes(user.id);
+  return isOfficeRole(user.role);
 }

@@ -1,7 +1,7 @@
 import isEmpty from "lodash/isEmpty";
 import pick from "lodash/pick";
 
-import { diffRoundDrafts, ROUND_FIELDS } from "../domain/roundDrafts";
+import { buildStopDraft, diffRoundDrafts, ROUND_FIELDS } from "../domain/roundDrafts";
 import { buildDeletePatch, buildInsertPatch, buildUpdatePatch } from "../sync/patches";
 
 function buildStopInsertPatch(roundId, stop, position) {
@@ -34,6 +34,12 @@ export async function createRound(store, draft) {
     ],
   });
   return roundId;
+}
+
+/** Saves one round of the planner's proposal. */
+export function createProposedRound(store, { date, technicianIds, dueSites }) {
+  const stops = dueSites.map(({ site }) => buildStopDraft(store.createId(), site.id));
+  return createRound(store, { date, name: null, technician_ids: technicianIds, stops });
 }
 
 /** Saves what changed between `baseDraft`, from when the editor opened, and `draft`. */

@@ -39,3 +39,17 @@ export function validatePlanSettings(settings, today) {
   if (technicianIds.length === 0) errors.technicianIds = "noTechnicians";
   return errors;
 }
+
+/** Plans the week of `weekStart` if it lies ahead, else the week after today's. */
+export function buildDefaultPlanSettings({ today, weekStart, users }) {
+  const fromDate = weekStart > today ? weekStart : addDaysToDate(getWeekStart(today), 7);
+  const technicians = users.filter((user) => user.active && user.role === "technician");
+  return {
+    fromDate,
+    toDate: addDaysToDate(fromDate, 6),
+    weekdays: [1, 2, 3, 4, 5],
+    technicianIds: technicians.map((user) => user.id),
+    workdayHours: 8,
+    minutesPerEquipment: 5,
+  };
+}

@@ -52,3 +52,13 @@ export function useStopCoverage(stop, roundDate) {
   if (!siteEquipment) return null;
   return { ...getStopCoverage({ stop, roundDate, siteEquipment }), siteEquipment };
 }
+
+export function useStopSites(stops) {
+  const siteIds = stops.map((stop) => stop.site_id).sort();
+  return useStoreQuery({
+    key: ["stopSites", siteIds],
+    tables: ["sites"],
+    read: (store) => store.getRows("sites", siteIds),
+    keepsPreviousData: true,
+  });
+}

@@ -29,6 +29,11 @@ export function useRoundText() {
     return t("rounds.progress", { finishedCount, stopCount: stops.length });
   }
 
+  function formatStopSummary(round) {
+    const isPlanned = round.status === "planned";
+    return isPlanned ? t("rounds.stopCount", { count: round.stops.length }) : formatProgress(round);
+  }
+
   function listTechnicianNames(technicianIds) {
     return technicianIds.map((id) => usersById[id]?.name).filter(Boolean);
   }
@@ -47,6 +52,7 @@ export function useRoundText() {
     formatWindow,
     formatDistanceTo,
     formatProgress,
+    formatStopSummary,
     listTechnicianNames,
     formatTechnicians,
     formatCoverageReason,

@@ -1,0 +1,74 @@
+import keyBy from "lodash/keyBy";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button, Column, SectionHeader } from "../../../components/common";
+import { Field } from "../../../components/forms";
+import { SitePicker } from "../../../components/forms/SitePicker";
+import { useStore } from "../../../context/StoreContext";
+import { hasCoordinates, orderByDistance } from "../../../domain/geography";
+import { buildStopDraft } from "../../../domain/roundDrafts";
+import { useStopSites } from "../../../queries/roundPlanning";
+import { StopCard } from "./StopCard";
+
+const MIN_SORTABLE_STOP_COUNT = 3;
+
+/** Edits the ordered stop drafts of a round. */
+export function StopsField({ value: stops, onChange, error, roundDate, startedStopIds }) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const [isPickingSite, setIsPickingSite] = useState(false);
+  const sitesById = keyBy(useStopSites(stops).data, "id");
+  const getSite = (stop) => sitesById[stop.site_id];
+
+  function addStop(site) {
+    setIsPickingSite(false);
+    onChange([...stops, buildStopDraft(store.createId(), site.id)]);
+  }
+
+  function updateStop(index, values) {
+    onChange(stops.map((stop, stopIndex) => (stopIndex === index ? { ...stop, ...values } : stop)));
+  }
+
+  function moveStop(index, offset) {
+    const movedStops = [...stops];
+    movedStops.splice(index + offset, 0, ...movedStops.splice(index, 1));
+    onChange(movedStops);
+  }
+
+  const canSort = stops.map(getSite).filter(hasCoordinates).length >= MIN_SORTABLE_STOP_COUNT;
+  const sortAction = {
+    icon: "swap-vertical",
+    label: t("rounds.editor.orderByDistance"),
+    onPress: () => onChange(orderByDistance(stops, getSite)),
+  };
+
+  return (
+    <Column>
+      <Field error={error}>
+        <SectionHeader title={t("rounds.editor.stops")} action={canSort && sortAction} />
+      </Field>
+      {stops.map((stop, index) => (
+        <StopCard
+          key={stop.id}
+          stop={stop}
+          site={getSite(stop)}
+          number={index + 1}
+          isLast={index === stops.length - 1}
+          isStarted={startedStopIds.includes(stop.id)}
+          roundDate={roundDate}
+          onChange={(values) => updateStop(index, values)}
+          onMove={(offset) => moveStop(index, offset)}
+          onRemove={() => onChange(stops.filter(({ id }) => id !== stop.id))}
+        />
+      ))}
+      <Button
+        variant="tinted"
+        icon="add"
+        label={t("rounds.editor.addStop")}
+        onPress={() => setIsPickingSite(true)}
+      />
+      {isPickingSite && <SitePicker onSelect={addStop} onClose={() => setIsPickingSite(false)} />}
+    </Column>
+  );
+}

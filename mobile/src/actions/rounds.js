@@ -59,7 +59,9 @@ export async function updateRound(store, { roundId, baseDraft, draft }) {
       buildUpdatePatch("rounds", roundId, pick(payload, ROUND_FIELDS)),
       ...removed_stop_ids.map((id) => buildDeletePatch("round_stops", id)),
       ...updated_stops.map((stop) => buildUpdatePatch("round_stops", stop.id, stop)),
-      ...added_stops.map((stop, index) => buildStopInsertPatch(roundId, stop, nextPosition + index)),
+      ...added_stops.map((stop, index) =>
+        buildStopInsertPatch(roundId, stop, nextPosition + index),
+      ),
       ...stop_order.map((id, position) => buildUpdatePatch("round_stops", id, { position })),
     ],
   });

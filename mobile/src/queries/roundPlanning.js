@@ -11,7 +11,9 @@ import { useStoreQuery } from "./storeQuery";
  */
 export async function listUnplannedDueSites(store, lastDueDate) {
   const rounds = await listUnfinishedRounds(store, lastDueDate);
-  const stops = rounds.flatMap((round) => round.stops).filter((stop) => !isStopFinished(stop.state));
+  const stops = rounds
+    .flatMap((round) => round.stops)
+    .filter((stop) => !isStopFinished(stop.state));
   const [pickedStops, wholeSiteStops] = partition(stops, (stop) => stop.equipment_ids);
   return store.queryRows(
     `SELECT site.data AS site_data, count(*) AS equipmentCount,

@@ -19,7 +19,8 @@ export function StopRow({ stop, number, isNext, userLocation, onPress }) {
   const { formatWindow, formatDistanceTo } = useRoundText();
   const state = isNext && stop.state === "planned" ? "next" : stop.state;
   const { tone, icon } = STATE_LOOKS[state];
-  const timeWindow = formatWindow(stop) ?? (isStopFinished(stop.state) ? null : t("rounds.anyTime"));
+  const timeWindow =
+    formatWindow(stop) ?? (isStopFinished(stop.state) ? null : t("rounds.anyTime"));
   return (
     <ListRow
       title={stop.site.name}

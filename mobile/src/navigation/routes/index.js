@@ -1,8 +1,10 @@
 import { menuRoutes } from "./menuRoutes";
+import { roundsRoutes } from "./roundsRoutes";
 import { syncRoutes } from "./syncRoutes";
 
 /** Every screen of a signed-in member, by route name. */
 export const routes = {
   ...menuRoutes,
+  ...roundsRoutes,
   ...syncRoutes,
 };

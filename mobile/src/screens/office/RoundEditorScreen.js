@@ -28,7 +28,9 @@ export function RoundEditorScreen({ route }) {
 
   const technicianIds = technicianId ? [technicianId] : [];
   return (
-    <RoundForm round={{ date: date ?? today, name: null, technician_ids: technicianIds, stops: [] }} />
+    <RoundForm
+      round={{ date: date ?? today, name: null, technician_ids: technicianIds, stops: [] }}
+    />
   );
 }
 
@@ -50,7 +52,9 @@ function RoundForm({ round }) {
     control: form.control,
     name: ["date", "technician_ids"],
   });
-  const startedStopIds = round.stops.filter((stop) => isStopStarted(stop.state)).map(({ id }) => id);
+  const startedStopIds = round.stops
+    .filter((stop) => isStopStarted(stop.state))
+    .map(({ id }) => id);
 
   function validateStops(stops) {
     if (stops.length === 0) return t("rounds.editor.stopsRequired");

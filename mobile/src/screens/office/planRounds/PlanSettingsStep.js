@@ -17,7 +17,12 @@ import {
 } from "../../../components/common";
 import { DateField, Field } from "../../../components/forms";
 import { TechniciansField } from "../../../components/rounds/TechniciansField";
-import { listWorkingDates, MAX_PERIOD_DAY_COUNT, validatePlanSettings, WEEKDAYS } from "../../../domain/planPeriods";
+import {
+  listWorkingDates,
+  MAX_PERIOD_DAY_COUNT,
+  validatePlanSettings,
+  WEEKDAYS,
+} from "../../../domain/planPeriods";
 import { planRounds } from "../../../domain/roundPlanner";
 import { getLastCoveredDueDate } from "../../../domain/stops";
 import { useFormat } from "../../../hooks/useFormat";

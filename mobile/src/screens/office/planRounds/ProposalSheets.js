@@ -15,7 +15,10 @@ export function MoveSiteSheet({ dueSite, rounds, onSelect, onClose }) {
   const currentRound = rounds.find((round) => round.dueSites.includes(dueSite));
   const roundOptions = rounds.map((round) => ({
     value: round.key,
-    label: joinDetails(formatDate(round.date, "weekdayShort"), formatTechnicians(round.technicianIds)),
+    label: joinDetails(
+      formatDate(round.date, "weekdayShort"),
+      formatTechnicians(round.technicianIds),
+    ),
     description: formatList(round.dueSites.map(({ site }) => site.name)),
   }));
   return (

@@ -40,7 +40,11 @@ export function CoverageSheet(props) {
 
   const activeEquipment = siteEquipment.filter((equipment) => !equipment.retired_on);
   const listedEquipment = activeEquipment.filter((row) => matchesSearchText(row, searchText));
-  const coverage = getStopCoverage({ stop: { equipment_ids: pickedIds }, roundDate, siteEquipment });
+  const coverage = getStopCoverage({
+    stop: { equipment_ids: pickedIds },
+    roundDate,
+    siteEquipment,
+  });
   const isEmpty = pickedIds?.length === 0;
   const coveredIds = isEmpty ? [] : coverage.equipment.map(({ id }) => id);
   const summary = joinDetails(

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button, Column, SectionHeader } from "../../../components/common";
 import { Field } from "../../../components/forms";
-import { SitePicker } from "../../../components/forms/SitePicker";
+import { SitePickerSheet } from "../../../components/forms/SitePicker";
 import { useStore } from "../../../context/StoreContext";
 import { hasCoordinates, orderByDistance } from "../../../domain/geography";
 import { buildStopDraft } from "../../../domain/roundDrafts";
@@ -21,9 +21,17 @@ export function StopsField({ value: stops, onChange, error, roundDate, startedSt
   const sitesById = keyBy(useStopSites(stops).data, "id");
   const getSite = (stop) => sitesById[stop.site_id];
 
-  function addStop(site) {
-    setIsPickingSite(false);
-    onChange([...stops, buildStopDraft(store.createId(), site.id)]);
+  function removeStop(stop) {
+    onChange(stops.filter(({ id }) => id !== stop.id));
+  }
+
+  function toggleSite(site) {
+    const stop = stops.find(({ site_id }) => site_id === site.id);
+    if (!stop) {
+      onChange([...stops, buildStopDraft(store.createId(), site.id)]);
+    } else if (!startedStopIds.includes(stop.id)) {
+      removeStop(stop);
+    }
   }
 
   function updateStop(index, values) {
@@ -59,7 +67,7 @@ export function StopsField({ value: stops, onChange, error, roundDate, startedSt
           roundDate={roundDate}
           onChange={(values) => updateStop(index, values)}
           onMove={(offset) => moveStop(index, offset)}
-          onRemove={() => onChange(stops.filter(({ id }) => id !== stop.id))}
+          onRemove={() => removeStop(stop)}
         />
       ))}
       <Button
@@ -68,7 +76,15 @@ export function StopsField({ value: stops, onChange, error, roundDate, startedSt
         label={t("rounds.editor.addStop")}
         onPress={() => setIsPickingSite(true)}
       />
-      {isPickingSite && <SitePicker onSelect={addStop} onClose={() => setIsPickingSite(false)} />}
+      {isPickingSite && (
+        <SitePickerSheet
+          isMultiple
+          title={t("rounds.editor.addStop")}
+          selectedIds={stops.map((stop) => stop.site_id)}
+          onSelect={toggleSite}
+          onClose={() => setIsPickingSite(false)}
+        />
+      )}
     </Column>
   );
 }

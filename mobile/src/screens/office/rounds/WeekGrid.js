@@ -89,7 +89,9 @@ function DayCell({ row, date }) {
       {rounds.length === 0 && (
         <Touchable
           accessibilityLabel={joinDetails(t("rounds.editor.newTitle"), cellLabel)}
-          onPress={() => navigation.navigate("RoundEditor", { date, technicianId: row.technicianId })}
+          onPress={() =>
+            navigation.navigate("RoundEditor", { date, technicianId: row.technicianId })
+          }
           style={styles.addTarget}
         >
           <Icon name="add" color="inputBorder" />
@@ -110,7 +112,12 @@ function RoundTile({ round, cellLabel }) {
   const summary = formatStopSummary(round);
   return (
     <Touchable
-      accessibilityLabel={joinDetails(cellLabel, title, t(`rounds.status.${round.status}`), summary)}
+      accessibilityLabel={joinDetails(
+        cellLabel,
+        title,
+        t(`rounds.status.${round.status}`),
+        summary,
+      )}
       onPress={() => navigation.navigate("RoundDetail", { roundId: round.id })}
       style={[styles.tile, { backgroundColor: fill }]}
     >

@@ -12,7 +12,9 @@ export function WeekNotices({ weekStart, weekEnd, today, onShowDate }) {
   const { data: unfinishedRounds = [] } = useUnfinishedRounds(lastDate);
 
   if (history.isFetching) {
-    return <Banner tone="neutral" icon="cloud-download-outline" message={t("rounds.week.loading")} />;
+    return (
+      <Banner tone="neutral" icon="cloud-download-outline" message={t("rounds.week.loading")} />
+    );
   }
   if (history.isError) {
     return (

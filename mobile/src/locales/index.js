@@ -1,5 +1,6 @@
 import merge from "lodash/merge";
 
+import arAccounts from "./ar/accounts.json";
 import arChecklistTemplates from "./ar/checklistTemplates.json";
 import arCommon from "./ar/common.json";
 import arEquipment from "./ar/equipment.json";
@@ -9,6 +10,7 @@ import arReportDocument from "./ar/reportDocument.json";
 import arRounds from "./ar/rounds.json";
 import arSites from "./ar/sites.json";
 import arSync from "./ar/sync.json";
+import enAccounts from "./en/accounts.json";
 import enChecklistTemplates from "./en/checklistTemplates.json";
 import enCommon from "./en/common.json";
 import enEquipment from "./en/equipment.json";
@@ -23,6 +25,7 @@ import enSync from "./en/sync.json";
 export const translations = {
   ar: merge(
     {},
+    arAccounts,
     arChecklistTemplates,
     arCommon,
     arEquipment,
@@ -35,6 +38,7 @@ export const translations = {
   ),
   en: merge(
     {},
+    enAccounts,
     enChecklistTemplates,
     enCommon,
     enEquipment,

@@ -8,6 +8,7 @@ import { ErrorState } from "../components/common";
 import { useSession } from "../context/sessionStore";
 import { useSessionController } from "../context/StoreContext";
 import { useDirection } from "../hooks/useDirection";
+import { CreateOrganisationScreen } from "../screens/auth/CreateOrganisationScreen";
 import { OnboardingScreen } from "../screens/auth/OnboardingScreen";
 import { SignInScreen } from "../screens/auth/SignInScreen";
 import { useTheme } from "../styles";
@@ -60,7 +61,12 @@ export function RootNavigator() {
             ))}
           </Stack.Group>
         )}
-        {status === "onboarding" && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
+        {status === "onboarding" && (
+          <Stack.Group>
+            <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+            <Stack.Screen name="CreateOrganisation" component={CreateOrganisationScreen} />
+          </Stack.Group>
+        )}
         {/* Also offered while signed in, to renew an expired token. A new status closes it. */}
         <Stack.Screen name="SignIn" navigationKey={status} component={SignInScreen} />
       </Stack.Navigator>

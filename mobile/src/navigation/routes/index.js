@@ -1,9 +1,11 @@
+import { accountsRoutes } from "./accountsRoutes";
 import { menuRoutes } from "./menuRoutes";
 import { roundsRoutes } from "./roundsRoutes";
 import { syncRoutes } from "./syncRoutes";
 
 /** Every screen of a signed-in member, by route name. */
 export const routes = {
+  ...accountsRoutes,
   ...menuRoutes,
   ...roundsRoutes,
   ...syncRoutes,

@@ -66,7 +66,7 @@ test("after 500, an HTML page and 422 the entry is failed and keeps its payload"
   ];
   api.scriptRequests("/sync/push", ...faults);
 
-  for (const _ of faults) {
+  for (let attempt = 0; attempt < faults.length; attempt += 1) {
     await device.syncEngine.syncNow();
   }
 

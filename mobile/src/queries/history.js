@@ -79,15 +79,14 @@ function combineHistory(storeQuery, serverQuery) {
   };
 }
 
-export function useSiteHistory(siteId, { enabled }) {
+export function useSiteHistory(siteId) {
   const storeQuery = usePagedStoreQuery({
     key: ["siteHistory", siteId],
     tables: ["interventions", "reports"],
     read: (store, limit) => listSiteHistory(store, { siteId, limit }),
     pageSize: HISTORY_PAGE_SIZE,
-    enabled,
   });
-  const serverQuery = useServerHistory({ path: `/sites/${siteId}/history`, enabled });
+  const serverQuery = useServerHistory({ path: `/sites/${siteId}/history` });
   return combineHistory(storeQuery, serverQuery);
 }
 

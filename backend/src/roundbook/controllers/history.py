@@ -6,7 +6,7 @@ The cursor is the id of the last intervention of the previous page.
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, tuple_, union
+from sqlalchemy import ColumnElement, CompoundSelect, select, tuple_, union
 
 from roundbook.database.base import db, is_in_ids
 from roundbook.database.models import (
@@ -40,7 +40,7 @@ def get_equipment_history(user: User, equipment_id: UUID, cursor: UUID | None) -
     _get_row(Equipment, org_id, equipment_id)
     is_own_inspection = (Inspection.org_id == org_id) & (Inspection.equipment_id == equipment_id)
     is_own_defect = (Defect.org_id == org_id) & (Defect.equipment_id == equipment_id)
-    related_ids = union(
+    related_ids: CompoundSelect[Any] = union(
         select(Inspection.intervention_id).where(is_own_inspection),
         select(Defect.resolved_intervention_id).where(is_own_defect),
     )

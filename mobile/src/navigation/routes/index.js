@@ -1,6 +1,7 @@
 import { accountsRoutes } from "./accountsRoutes";
 import { menuRoutes } from "./menuRoutes";
 import { roundsRoutes } from "./roundsRoutes";
+import { sitesRoutes } from "./sitesRoutes";
 import { syncRoutes } from "./syncRoutes";
 
 /** Every screen of a signed-in member, by route name. */
@@ -8,5 +9,6 @@ export const routes = {
   ...accountsRoutes,
   ...menuRoutes,
   ...roundsRoutes,
+  ...sitesRoutes,
   ...syncRoutes,
 };

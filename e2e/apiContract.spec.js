@@ -5,7 +5,7 @@ import axios from "axios";
 import { io } from "socket.io-client";
 
 import { startFakeApi } from "../dev/fakeApi/startFakeApi";
-import { expect, test as baseTest } from "./support";
+import { createOrganisation, expect, test as baseTest } from "./support";
 
 const FILE_TEXT = "Pressure log";
 const FILE_SHA256 = createHash("sha256").update(FILE_TEXT).digest("hex");
@@ -13,8 +13,9 @@ const FILE_SHA256 = createHash("sha256").update(FILE_TEXT).digest("hex");
 const test = baseTest.extend({
   backendName: ["real server", { option: true }],
 
-  async backend({ backendName, server, admin }, use) {
+  async backend({ backendName, server }, use) {
     if (backendName === "real server") {
+      const { admin } = await createOrganisation(server);
       return use({ apiUrl: server.apiUrl, token: admin.session.token });
     }
     const fakeApi = await startFakeApi();
@@ -76,7 +77,11 @@ async function insertAttachment(api) {
 }
 
 function uploadFile(api, id, text = FILE_TEXT) {
-  return api.postForm("/attachments", { id, sha256: FILE_SHA256, file: new Blob([text]) });
+  const form = new FormData();
+  form.append("id", id);
+  form.append("sha256", FILE_SHA256);
+  form.append("file", new Blob([text]), "log.txt");
+  return api.post("/attachments", form);
 }
 
 for (const backendName of ["real server", "fake API"]) {

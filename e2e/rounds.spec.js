@@ -121,3 +121,21 @@ test("a finished round older than the first sync is fetched with its week", asyn
 
   await expect(getButton(office, technician.name)).toContainText("1 skipped");
 });
+
+test("deleting a round with unsaved edits returns to the week", async ({
+  admin,
+  technician,
+  openDevice,
+}) => {
+  const sites = [await createDueSite(admin, HOTEL)];
+  await createRound(admin, { sites, technicians: [technician] });
+  const office = await openRoundsTab(await openDevice(admin));
+  await getButton(office, technician.name).click();
+  await getButton(office, "Edit round").click();
+  await office.getByRole("textbox", { name: "Name" }).fill("North");
+
+  await getButton(office, "Delete round").click();
+  await office.getByRole("button", { name: "Delete", exact: true }).click();
+
+  await expect(office.getByText("No rounds this week")).toBeVisible();
+});

@@ -119,5 +119,5 @@ test("the office's week", async ({
   await hotelCard.scrollIntoViewIfNeeded();
   await captureScreen(page, "rounds-editor-stops");
   await hotelCard.getByRole("button", { name: t("rounds.coverage.change") }).click();
-  await captureWithText(page, "Floor 1", "editor-equipment");
+  await captureWithText(page, "22-88100", "editor-equipment");
 });

@@ -47,7 +47,7 @@ export function useStopCoverage(stop, roundDate) {
     tables: ["equipment"],
     read: (store) =>
       store.queryRows(
-        "SELECT data FROM equipment WHERE site_id = ? ORDER BY system_id, sort_index, id",
+        "SELECT data FROM equipment WHERE site_id = ? ORDER BY system_id, sort_index, serial, id",
         [stop.site_id],
       ),
   });

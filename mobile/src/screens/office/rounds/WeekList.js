@@ -36,8 +36,7 @@ export function WeekList({ rounds, selectedDate, newRoundAction }) {
       renderItem={(round) => <RoundRow round={round} />}
       empty={
         <EmptyState
-          isCompact
-          icon="calendar-outline"
+          icon="calendar"
           title={t(selectedDate ? "rounds.week.emptyDayTitle" : "rounds.week.emptyTitle")}
           message={t("rounds.week.emptyMessage")}
           action={newRoundAction}

@@ -30,7 +30,7 @@ export function NextStopCard({ stop, round }) {
       subtitle={joinDetails(
         site.address,
         formatDistanceTo(site, location),
-        coverage && t("rounds.deviceCount", { count: coverage.equipment.length }),
+        !isStarted && coverage && t("rounds.deviceCount", { count: coverage.equipment.length }),
       )}
     >
       <Row>

@@ -70,7 +70,9 @@ async function startPhone(gatewayPort) {
   const hostName = options.lan ? getLanAddress() : "localhost";
   const port = await getPort({ port: PREFERRED_PHONE_METRO_PORT });
   const apiUrl = `http://${hostName}:${gatewayPort}/api`;
-  cleanup.add(startPhoneMetro({ port, apiUrl, isLan: options.lan }).stop);
+  const metro = startPhoneMetro({ port, apiUrl, isLan: options.lan });
+  cleanup.add(metro.stop);
+  await metro.waitForUrl(`http://localhost:${port}/status`);
   return `http://${hostName}:${port}`;
 }
 

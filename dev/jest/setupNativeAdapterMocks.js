@@ -5,6 +5,7 @@ import { nfcManagerMock } from "./nfcManagerMock";
 
 NativeModules.NfcManager = nfcManagerMock;
 
+jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn() }));
 jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
 jest.mock("react-native-passkeys", () => ({
   isSupported: jest.fn(() => true),

@@ -37,9 +37,12 @@ export function exportPreview(outputDirectory) {
 }
 
 export function exportPhoneBundles(outputDirectory) {
+  // The Hermes compiler has no build for Linux on Arm.
+  const canCompileBytecode = process.platform !== "linux" || process.arch === "x64";
   const args = [
     ...["export", "--platform", "ios", "--platform", "android", "--source-maps"],
     ...["--output-dir", outputDirectory],
+    ...(canCompileBytecode ? [] : ["--no-bytecode"]),
   ];
   return runProcess(buildProcessOptions({ name: "build", projectName: "mobile", args }));
 }

@@ -1,5 +1,6 @@
 import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { notifyManager } from "@tanstack/react-query";
 import { act, render } from "@testing-library/react-native";
 import { Text } from "react-native";
 
@@ -11,6 +12,9 @@ import { createFakePlatform } from "./fakePlatform";
 import { createTestSession, createTestStore } from "./testStore";
 
 const Stack = createNativeStackNavigator();
+
+// react-query notifies from a timer, which React reports as an update outside act().
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 function PreviousScreen() {
   return <Text>Previous screen</Text>;

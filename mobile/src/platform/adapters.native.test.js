@@ -21,7 +21,6 @@ import { print } from "./print";
 import { secureStore } from "./secureStore";
 import { share } from "./share";
 
-jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn() }));
 jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));

@@ -144,6 +144,7 @@ export const SYNCED_TABLES = {
   },
   reports: {
     fields: ["intervention_id", "site_id", "signer_name", "signed_at", "is_additional"],
+    derived: { search_text: deriveSearchText("signer_name", "id") },
     indexes: ["intervention_id", "site_id, signed_at", "signed_at, id"],
   },
   report_contents: { fields: ["intervention_id"], indexes: ["intervention_id"] },

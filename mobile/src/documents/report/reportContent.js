@@ -91,7 +91,7 @@ function listTechnicianNames({ intervention, units, timeEntries, userNameById })
     ...timeEntries.map((timeEntry) => timeEntry.user_id),
     ...units.flatMap((unit) => unit.answers.map((answer) => answer.author_id)),
   ]);
-  return userIds.map((userId) => userNameById.get(userId)).filter(Boolean);
+  return userIds.map((userId) => userNameById[userId]).filter(Boolean);
 }
 
 /**
@@ -118,7 +118,7 @@ export function buildReportContent(visit, { now, t }) {
     part_lines: visit.partLines.map((line) => pick(line, ["id", "code", "name", "qty"])),
     time_entries: timeEntries.map((timeEntry) => ({
       ...pick(timeEntry, ["id", "started_at", "stopped_at"]),
-      user_name: visit.userNameById.get(timeEntry.user_id) ?? null,
+      user_name: visit.userNameById[timeEntry.user_id] ?? null,
     })),
     labour_minutes: sumLabourMinutes(timeEntries, now),
     attachments: visit.attachments.map((row) => pick(row, ["id", "kind", "file_name"])),

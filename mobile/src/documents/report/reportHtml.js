@@ -165,7 +165,7 @@ const SECTION_RENDERERS = [
  * @param {object} report
  * @param {string} report.reportId
  * @param {object} report.content The result of `buildReportContent`.
- * @param {Map<string, object[]>} report.itemsByVersionId Checklist items by version id.
+ * @param {Record<string, object[]>} report.itemsByVersionId Checklist items by version id.
  * @param {Map<string, string>} report.imageUriById `data:` URIs of the available photos and logo.
  * @param {{ signerName: string, signedAt: string, absenceReason: ?string, imageUri: string }} [report.signature]
  * @param {"en" | "ar"} report.language

@@ -44,7 +44,7 @@ function renderAnswerRow(item, answer, context) {
 
 function renderAnswers(inspection, context) {
   if (isUnreachedOutcome(inspection.outcome)) return null;
-  const items = context.itemsByVersionId.get(inspection.checklist_version_id) ?? [];
+  const items = context.itemsByVersionId[inspection.checklist_version_id] ?? [];
   const answerByKey = new Map(inspection.answers.map((answer) => [answer.item_key, answer]));
   return html`<table>
     ${items.map((item) => renderAnswerRow(item, answerByKey.get(item.key), context))}

@@ -1,0 +1,99 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { Button, EmptyState, ListRow, RowCard, Screen } from "../../../components/common";
+import { IssuedInvoiceRow } from "../../../components/documents/IssuedInvoiceRow";
+import { SendStateChip } from "../../../components/documents/SendStateChip";
+import { findNextStop } from "../../../domain/stops";
+import { useFormat } from "../../../hooks/useFormat";
+import { useDeliveries } from "../../../queries/deliveries";
+import { useInterventionContext } from "../../../queries/interventions";
+import { useReport } from "../../../queries/reports";
+import { useRound } from "../../../queries/rounds";
+import { useCurrentUser } from "../../../queries/users";
+
+const COLLECTION_ROUTE = "CollectPayment";
+
+/** Leads a technician back to their round, and anyone else back to the intervention. */
+function useLeaveAction(interventionId) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const roundId = useInterventionContext(interventionId).data?.round?.id;
+  const { data: round } = useRound(roundId ?? null);
+  if (!round || user.role !== "technician") {
+    return { label: t("common.done"), icon: "checkmark", onPress: () => navigation.goBack() };
+  }
+  return {
+    label: t(findNextStop(round.stops) ? "signature.nextStop" : "signature.finishRound"),
+    icon: "today-outline",
+    onPress: () => navigation.popTo("Tabs", { screen: "Today" }),
+  };
+}
+
+function DocumentRows({ report }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatList } = useFormat();
+  const delivery = useDeliveries(report.id).data?.[0];
+  const { invoice } = report;
+  return (
+    <RowCard>
+      <ListRow
+        icon="document-text"
+        title={t("reports.report")}
+        subtitle={delivery && formatList(delivery.recipients)}
+        trailing={delivery && <SendStateChip sendState={delivery.send_state} />}
+        onPress={() => navigation.navigate("ReportDetail", { reportId: report.id })}
+      />
+      {invoice && <IssuedInvoiceRow invoice={invoice} />}
+    </RowCard>
+  );
+}
+
+/** Confirms the closing and offers what follows: `nextRoute`, the payment or the next stop. */
+export function ClosedVisit({ reportId, interventionId, nextRoute }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const reportQuery = useReport(reportId);
+  const leaveAction = useLeaveAction(interventionId);
+  const isPaymentDue = ["issued", "partly_paid"].includes(reportQuery.data?.invoice?.status);
+
+  function getMainAction() {
+    const openRoute = (routeName) => () => navigation.replace(routeName, { interventionId });
+    if (nextRoute && nextRoute !== COLLECTION_ROUTE) {
+      return { label: t("common.continue"), onPress: openRoute(nextRoute) };
+    }
+    if (!isPaymentDue) return null;
+    const onPress = openRoute(COLLECTION_ROUTE);
+    return { label: t("signature.collectPayment"), icon: "cash-outline", onPress };
+  }
+
+  const mainAction = getMainAction();
+  const footer = (
+    <>
+      {mainAction && <Button variant="secondary" {...leaveAction} icon={undefined} />}
+      <Button isFlexible {...(mainAction ?? leaveAction)} />
+    </>
+  );
+  return (
+    <Screen
+      isNarrow
+      title={t("signature.title")}
+      subtitle={reportQuery.data?.site?.name}
+      query={reportQuery}
+      footer={footer}
+    >
+      {(report) => (
+        <EmptyState
+          icon="checkmark"
+          tone="success"
+          title={t("signature.closedTitle")}
+          message={t("signature.closedMessage", { signerName: report.signer_name })}
+        >
+          <DocumentRows report={report} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

@@ -9,6 +9,12 @@ app: Celery = create_app().extensions["celery"]
 app.conf.update(
     imports=["roundbook.tasks"],
     beat_schedule={
+        "enqueue_due_deliveries": {
+            "task": "enqueue_due_deliveries",
+            "schedule": 10,
+            # Runs that no worker took in time are dropped instead of piling up.
+            "options": {"expires": 10},
+        },
         "delete_expired_credentials": {
             "task": "delete_expired_credentials",
             "schedule": crontab(minute="17"),

@@ -205,6 +205,15 @@ def test_more_than_ten_recipients_are_rejected(visit):
     assert list(visit.client.push_entry(entry)["error"]["details"]["fields"]) == ["recipients"]
 
 
+def test_malformed_recipient_fails_the_delivery_but_not_the_signing(organisation, visit):
+    delivery = {"id": uuid4(), "recipients": ["robin@example..com"], "language": "en"}
+
+    result = visit.sign(delivery=delivery)
+
+    assert result["status"] == "accepted"
+    assert get_state(organisation, delivery["id"]) == ("failed", "recipients_refused")
+
+
 def test_delivery_over_the_hourly_limit_fails(organisation, visit, monkeypatch):
     monkeypatch.setattr(deliveries, "MAX_HOURLY_DELIVERY_COUNT", 1)
     entry = build_resend_entry(sign_with_delivery(visit))

@@ -8,6 +8,7 @@ import arNavigation from "./ar/navigation.json";
 import arPlatform from "./ar/platform.json";
 import arReportDocument from "./ar/reportDocument.json";
 import arRounds from "./ar/rounds.json";
+import arSigning from "./ar/signing.json";
 import arSites from "./ar/sites.json";
 import arSync from "./ar/sync.json";
 import enAccounts from "./en/accounts.json";
@@ -18,6 +19,7 @@ import enNavigation from "./en/navigation.json";
 import enPlatform from "./en/platform.json";
 import enReportDocument from "./en/reportDocument.json";
 import enRounds from "./en/rounds.json";
+import enSigning from "./en/signing.json";
 import enSites from "./en/sites.json";
 import enSync from "./en/sync.json";
 
@@ -33,6 +35,7 @@ export const translations = {
     arPlatform,
     arReportDocument,
     arRounds,
+    arSigning,
     arSites,
     arSync,
   ),
@@ -46,6 +49,7 @@ export const translations = {
     enPlatform,
     enReportDocument,
     enRounds,
+    enSigning,
     enSites,
     enSync,
   ),

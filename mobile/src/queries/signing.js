@@ -2,11 +2,15 @@ import groupBy from "lodash/groupBy";
 
 import { compareUnits, summarizeInspection } from "../domain/inspections";
 import { BILLING_TABLES, listPartLines } from "./billing";
+import { getClosingReport, getInterventionContext } from "./interventions";
 import { useStoreQuery } from "./storeQuery";
 import { listTimeEntries } from "./timeEntries";
 
 const VISIT_TABLES = [
   ...BILLING_TABLES,
+  "round_stops",
+  "rounds",
+  "reports",
   "users",
   "inspections",
   "equipment",
@@ -59,8 +63,7 @@ function listReportDefects(store, { id, site_id: siteId }) {
 
 /** Returns every row that the report of an intervention is built from, or null. */
 export async function getVisitForSigning(store, interventionId) {
-  const intervention = await store.getRow("interventions", interventionId);
-  const site = await store.getRow("sites", intervention?.site_id);
+  const { intervention, site, round } = (await getInterventionContext(store, interventionId)) ?? {};
   if (!site) return null;
 
   const units = await listReportUnits(store, interventionId);
@@ -69,6 +72,8 @@ export async function getVisitForSigning(store, interventionId) {
   return {
     intervention,
     site,
+    round,
+    closingReport: await getClosingReport(store, interventionId),
     organisation: await store.getOrganisation(),
     userNameById: Object.fromEntries(users.map((user) => [user.id, user.name])),
     units,

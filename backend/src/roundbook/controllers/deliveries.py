@@ -3,6 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
+from pydantic import ValidationError
 from sqlalchemy import func, select
 
 from roundbook.controllers.attachments import add_attachment
@@ -20,7 +21,7 @@ from roundbook.domain.enums import (
 )
 from roundbook.errors.base import NotFoundError
 from roundbook.errors.sync import RowExistsError
-from roundbook.schemas.deliveries import DeliveryCreate, DeliveryUpdate
+from roundbook.schemas.deliveries import RECIPIENTS_ADAPTER, DeliveryCreate, DeliveryUpdate
 from roundbook.sync.context import WriteContext
 from roundbook.sync.handlers import EntryHandler
 from roundbook.task_queue import enqueue_task
@@ -55,14 +56,18 @@ def _is_rate_limited(context: WriteContext) -> bool:
 
 
 def queue_delivery(context: WriteContext, delivery: Delivery, pdf: Attachment) -> None:
-    """Store `delivery`. Over the rate limit it is stored as failed, so no signing is refused."""
+    """Store `delivery`. One that must not be sent is stored as failed, so no signing is lost."""
     if context.find(Delivery, delivery.id):
         raise RowExistsError(table="deliveries", row_id=delivery.id)
-    is_rate_limited = _is_rate_limited(context)
+    error_code = DeliveryErrorCode.RATE_LIMITED if _is_rate_limited(context) else None
+    try:
+        delivery.recipients = RECIPIENTS_ADAPTER.validate_python(delivery.recipients)
+    except ValidationError:
+        error_code = DeliveryErrorCode.RECIPIENTS_REFUSED
     delivery.attachment_id = pdf.id
     delivery.is_priced = pdf.is_priced
-    delivery.send_state = SendState.FAILED if is_rate_limited else SendState.QUEUED
-    delivery.error_code = DeliveryErrorCode.RATE_LIMITED if is_rate_limited else None
+    delivery.send_state = SendState.FAILED if error_code else SendState.QUEUED
+    delivery.error_code = error_code
     delivery.created_by = context.user.id
     delivery.created_at = context.now
     context.add(delivery)

@@ -1,7 +1,7 @@
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, model_validator
+from pydantic import AfterValidator, Field, TypeAdapter, model_validator
 
 from roundbook.domain.enums import DocumentType, Language
 from roundbook.schemas.attachments import AttachmentMetadata
@@ -19,6 +19,7 @@ Recipients = Annotated[
     Field(min_length=1, max_length=MAX_RECIPIENT_COUNT),
     AfterValidator(remove_duplicates),
 ]
+RECIPIENTS_ADAPTER = TypeAdapter(Recipients)
 
 
 class PdfMetadata(AttachmentMetadata):

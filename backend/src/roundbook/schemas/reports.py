@@ -6,13 +6,17 @@ from pydantic import Field, StringConstraints
 from roundbook.domain.enums import Language
 from roundbook.schemas.attachments import AttachmentMetadata
 from roundbook.schemas.common import Name, RequestModel, ShortText, Timestamp
-from roundbook.schemas.deliveries import PdfMetadata, Recipients
+from roundbook.schemas.deliveries import MAX_RECIPIENT_COUNT, PdfMetadata
 from roundbook.schemas.report_content import SignedBilling, SignedContent
 
 
 class ReportDelivery(RequestModel):
     id: UUID
-    recipients: Recipients
+    recipients: list[ShortText] = Field(
+        min_length=1,
+        max_length=MAX_RECIPIENT_COUNT,
+        description="A malformed address fails the delivery, not the signing.",
+    )
     language: Language
 
 

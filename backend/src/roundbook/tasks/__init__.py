@@ -1,5 +1,5 @@
 """Importing this package registers every Celery task."""
 
-from roundbook.tasks import accounts
+from roundbook.tasks import accounts, deliveries
 
-__all__ = ["accounts"]
+__all__ = ["accounts", "deliveries"]

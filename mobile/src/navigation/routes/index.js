@@ -1,6 +1,7 @@
 import { accountsRoutes } from "./accountsRoutes";
 import { menuRoutes } from "./menuRoutes";
 import { roundsRoutes } from "./roundsRoutes";
+import { signingRoutes } from "./signingRoutes";
 import { sitesRoutes } from "./sitesRoutes";
 import { syncRoutes } from "./syncRoutes";
 
@@ -9,6 +10,7 @@ export const routes = {
   ...accountsRoutes,
   ...menuRoutes,
   ...roundsRoutes,
+  ...signingRoutes,
   ...sitesRoutes,
   ...syncRoutes,
 };

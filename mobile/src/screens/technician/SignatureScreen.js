@@ -1,9 +1,8 @@
-import { useLayoutEffect } from "react";
+import { useLayoutEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState, Screen } from "../../components/common";
 import { canEditIntervention } from "../../domain/interventions";
-import { useClosingReport, useInterventionContext } from "../../queries/interventions";
 import { useVisitForSigning } from "../../queries/signing";
 import { useCurrentUser } from "../../queries/users";
 import { ClosedVisit } from "./signature/ClosedVisit";
@@ -14,29 +13,20 @@ export function SignatureScreen({ navigation, route }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const visitQuery = useVisitForSigning(interventionId);
-  const contextQuery = useInterventionContext(interventionId);
-  const closingReport = useClosingReport(interventionId);
+  const visit = visitQuery.data;
+  const isComplete = visit?.units.every((unit) => unit.blockers.length === 0) ?? false;
+  // A colleague's later work must not take the form away from the signer.
+  const [wasComplete, setWasComplete] = useState(false);
+  if (isComplete && !wasComplete) setWasComplete(true);
 
   // On iOS, a stroke that starts near the edge would otherwise swipe back.
   useLayoutEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
 
-  if (closingReport) {
-    return (
-      <ClosedVisit
-        reportId={closingReport.id}
-        interventionId={interventionId}
-        nextRoute={nextRoute}
-      />
-    );
-  }
-  const visit = visitQuery.data;
-  if (!visit || !contextQuery.data) {
-    return <Screen title={t("signature.title")} query={visit ? contextQuery : visitQuery} />;
-  }
+  if (!visit) return <Screen title={t("signature.title")} query={visitQuery} />;
+  if (visit.closingReport) return <ClosedVisit visit={visit} nextRoute={nextRoute} />;
 
-  const canSign = canEditIntervention(user, visit.intervention, contextQuery.data.round);
-  const isComplete = visit.units.every((unit) => unit.blockers.length === 0);
-  if (canSign && isComplete) return <SignatureForm visit={visit} />;
+  const canSign = canEditIntervention(user, visit.intervention, visit.round);
+  if (canSign && wasComplete) return <SignatureForm visit={visit} isComplete={isComplete} />;
 
   const reason = canSign ? "incomplete" : "readOnly";
   return (

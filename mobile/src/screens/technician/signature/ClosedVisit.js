@@ -7,7 +7,6 @@ import { SendStateChip } from "../../../components/documents/SendStateChip";
 import { findNextStop } from "../../../domain/stops";
 import { useFormat } from "../../../hooks/useFormat";
 import { useDeliveries } from "../../../queries/deliveries";
-import { useInterventionContext } from "../../../queries/interventions";
 import { useReport } from "../../../queries/reports";
 import { useRound } from "../../../queries/rounds";
 import { useCurrentUser } from "../../../queries/users";
@@ -15,12 +14,11 @@ import { useCurrentUser } from "../../../queries/users";
 const COLLECTION_ROUTE = "CollectPayment";
 
 /** Leads a technician back to their round, and anyone else back to the intervention. */
-function useLeaveAction(interventionId) {
+function useLeaveAction(roundId) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const roundId = useInterventionContext(interventionId).data?.round?.id;
-  const { data: round } = useRound(roundId ?? null);
+  const { data: round } = useRound(roundId);
   if (!round || user.role !== "technician") {
     return { label: t("common.done"), icon: "checkmark", onPress: () => navigation.goBack() };
   }
@@ -52,15 +50,16 @@ function DocumentRows({ report }) {
 }
 
 /** Confirms the closing and offers what follows: `nextRoute`, the payment or the next stop. */
-export function ClosedVisit({ reportId, interventionId, nextRoute }) {
+export function ClosedVisit({ visit, nextRoute }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const reportQuery = useReport(reportId);
-  const leaveAction = useLeaveAction(interventionId);
+  const reportQuery = useReport(visit.closingReport.id);
+  const leaveAction = useLeaveAction(visit.round?.id ?? null);
   const isPaymentDue = ["issued", "partly_paid"].includes(reportQuery.data?.invoice?.status);
 
   function getMainAction() {
-    const openRoute = (routeName) => () => navigation.replace(routeName, { interventionId });
+    const openRoute = (routeName) => () =>
+      navigation.replace(routeName, { interventionId: visit.intervention.id });
     if (nextRoute && nextRoute !== COLLECTION_ROUTE) {
       return { label: t("common.continue"), onPress: openRoute(nextRoute) };
     }
@@ -80,7 +79,7 @@ export function ClosedVisit({ reportId, interventionId, nextRoute }) {
     <Screen
       isNarrow
       title={t("signature.title")}
-      subtitle={reportQuery.data?.site?.name}
+      subtitle={visit.site.name}
       query={reportQuery}
       footer={footer}
     >

@@ -21,7 +21,8 @@ import { SignaturePad } from "./SignaturePad";
 import { useAwaitingSignature } from "./useAwaitingSignature";
 import { useReportDraft } from "./useReportDraft";
 
-export function SignatureForm({ visit }) {
+/** `isComplete` turns false if a colleague reopens a checklist; the draft can still be signed. */
+export function SignatureForm({ visit, isComplete }) {
   const { t } = useTranslation();
   const store = useStore();
   const user = useCurrentUser();
@@ -80,7 +81,7 @@ export function SignatureForm({ visit }) {
         <Banner
           tone="warning"
           message={t("signature.outdated")}
-          action={{ label: t("signature.updateReport"), onPress: updateReport }}
+          action={isComplete && { label: t("signature.updateReport"), onPress: updateReport }}
         />
       )}
       <ReportSummaryCard draft={draft} imagesQuery={imagesQuery} />

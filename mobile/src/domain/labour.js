@@ -13,3 +13,11 @@ export function sumDurationsMs(timeEntries, now) {
 export function sumLabourMinutes(timeEntries, now) {
   return Math.round(sumDurationsMs(timeEntries, now) / MILLISECONDS_PER_MINUTE);
 }
+
+/** Formats a duration as `HH:MM:SS`. */
+export function formatStopwatch(durationMs) {
+  const seconds = Math.floor(durationMs / 1000);
+  return [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60, seconds % 60]
+    .map((part) => String(part).padStart(2, "0"))
+    .join(":");
+}

@@ -118,3 +118,16 @@ export function useChecklist(inspectionId) {
     read: (store) => getChecklist(store, inspectionId),
   });
 }
+
+/** The equipment in service at a site, for choosing what an intervention covers. */
+export function useInspectableEquipment(siteId) {
+  return useStoreQuery({
+    key: ["inspectableEquipment", siteId],
+    tables: ["equipment"],
+    read: (store) =>
+      store.queryRows(
+        "SELECT data FROM equipment WHERE site_id = ? AND retired_on IS NULL ORDER BY sort_index, id",
+        [siteId ?? null],
+      ),
+  });
+}

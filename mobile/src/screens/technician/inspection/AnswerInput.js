@@ -1,0 +1,84 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { recordValue } from "../../../actions/answers";
+import { Input } from "../../../components/common";
+import { ChoiceField, Field } from "../../../components/forms";
+import { getExpectedValue } from "../../../domain/checklists";
+import { parseReading } from "../../../domain/numberInput";
+import { useAction } from "../../../hooks/useAction";
+import { useTextDraft } from "../../../hooks/useTextDraft";
+import { NoteInput } from "./NoteInput";
+
+function YesNoInput({ item, value, onSave }) {
+  const { t } = useTranslation();
+  const options = [true, false].map((optionValue) => {
+    const isExpected = optionValue === getExpectedValue(item);
+    const selectedIcon = isExpected ? "checkmark" : "alert";
+    return {
+      value: optionValue,
+      label: t(optionValue ? "common.yes" : "common.no"),
+      tone: isExpected ? "success" : "error",
+      icon: optionValue === value ? selectedIcon : undefined,
+    };
+  });
+  return (
+    <ChoiceField accessibilityLabel={item.label} options={options} value={value} onChange={onSave} />
+  );
+}
+
+function ReadingInput({ item, value, isFailed, onSave }) {
+  const { t } = useTranslation();
+  const [refusedText, setRefusedText] = useState(null);
+
+  async function saveReading(text) {
+    const reading = parseReading(text);
+    if (reading !== null || text.trim() === "") return onSave(reading);
+    setRefusedText(text);
+    return { isSaved: false };
+  }
+
+  const draftProps = useTextDraft({
+    savedText: String(value ?? ""),
+    onSave: saveReading,
+    normalizeText: (text) => String(parseReading(text) ?? ""),
+  });
+  const isRefused = draftProps.value === refusedText;
+  const savedTone = isFailed ? "warning" : undefined;
+
+  return (
+    <Field error={isRefused && t("inspections.invalidReading")}>
+      <Input
+        isLarge
+        accessibilityLabel={item.label}
+        suffix={item.unit}
+        tone={isRefused ? "error" : savedTone}
+        // The decimal keypad of iOS has no minus key.
+        keyboardType={(item.min ?? -1) < 0 ? "numbers-and-punctuation" : "decimal-pad"}
+        enterKeyHint="done"
+        autoCorrect={false}
+        {...draftProps}
+      />
+    </Field>
+  );
+}
+
+function FreeTextInput({ item, value, onSave }) {
+  return (
+    <NoteInput
+      accessibilityLabel={item.label}
+      savedText={value}
+      onSave={(text) => onSave(text || null)}
+    />
+  );
+}
+
+const INPUTS_BY_TYPE = { bool: YesNoInput, number: ReadingInput, text: FreeTextInput };
+
+/** The control of a yes/no, number or text item. `value` is null while it is unanswered. */
+export function AnswerInput({ inspectionId, item, ...inputProps }) {
+  const record = useAction(recordValue);
+  const TypedInput = INPUTS_BY_TYPE[item.type];
+  const saveValue = (value) => record.run({ inspectionId, itemKey: item.key, value });
+  return <TypedInput item={item} onSave={saveValue} {...inputProps} />;
+}

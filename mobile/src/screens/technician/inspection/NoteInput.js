@@ -1,0 +1,20 @@
+import { useTranslation } from "react-i18next";
+
+import { Input } from "../../../components/common";
+import { MAX_NOTE_LENGTH } from "../../../domain/checklists";
+import { useTextDraft } from "../../../hooks/useTextDraft";
+
+/** A text input that saves by itself. `onSave(text)` resolves with `{ isSaved }`. */
+export function NoteInput({ savedText, onSave, ...inputProps }) {
+  const { t } = useTranslation();
+  const draftProps = useTextDraft({ savedText: savedText ?? "", onSave });
+  return (
+    <Input
+      multiline
+      maxLength={MAX_NOTE_LENGTH}
+      accessibilityLabel={t("inspections.note")}
+      {...draftProps}
+      {...inputProps}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+
+import { CodedError } from "../domain/errors";
+import { getScaledSize, MAX_PHOTO_EDGE_PX } from "../domain/photos";
+
+const JPEG_QUALITY = 0.8;
+const FILE_EXTENSION = /\.[^.]+$/;
+
+async function saveScaledJpeg(uri, maxEdgePx) {
+  // The manipulator applies the EXIF orientation on load, so only its size is the upright size.
+  const context = ImageManipulator.manipulate(uri);
+  const uprightImage = await context.renderAsync();
+  const scaledImage = await context.resize(getScaledSize(uprightImage, maxEdgePx)).renderAsync();
+  try {
+    return await scaledImage.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  } finally {
+    // Garbage collection does not see the native bitmaps, which take about 50 MB a photo.
+    [scaledImage, uprightImage, context].forEach((nativeObject) => nativeObject.release());
+  }
+}
+
+/**
+ * Converts a picked image to an upright JPEG whose long edge is at most `maxEdgePx`.
+ * @param {{ uri: string, fileName?: ?string }} asset
+ * @returns the argument of `store.prepareAttachment`
+ */
+export async function convertToPhotoSource(asset, maxEdgePx = MAX_PHOTO_EDGE_PX) {
+  try {
+    const { uri, width, height } = await saveScaledJpeg(asset.uri, maxEdgePx);
+    const fileName = `${(asset.fileName ?? "photo").replace(FILE_EXTENSION, "")}.jpg`;
+    return { sourceUri: uri, kind: "photo", fileName, mimeType: "image/jpeg", width, height };
+  } catch (cause) {
+    throw new CodedError("photo_unreadable", `Cannot convert ${asset.uri} to JPEG`, {}, { cause });
+  }
+}

@@ -19,7 +19,9 @@ const MOVABLE_TABLES = [
 ];
 
 function listAnswers(entry) {
-  return entry.patches.filter(({ table }) => table === "checklist_answers").map(({ values }) => values);
+  return entry.patches
+    .filter(({ table }) => table === "checklist_answers")
+    .map(({ values }) => values);
 }
 
 function getItemId(answer) {
@@ -27,7 +29,9 @@ function getItemId(answer) {
 }
 
 function isSameAnswer(first, second) {
-  return ["value", "note", "is_not_applicable"].every((field) => isEqual(first[field], second[field]));
+  return ["value", "note", "is_not_applicable"].every((field) =>
+    isEqual(first[field], second[field]),
+  );
 }
 
 /** Lists the items whose latest refused answer differs from the signed one. */
@@ -49,14 +53,17 @@ function classifyEntry(entry, { content, signedRowIds, unsignedItemIds, inserted
   if (!MOVABLE_TABLES.includes(table)) return "kept";
   const answers = listAnswers(entry);
   if (answers.length > 0) {
-    return answers.some((answer) => unsignedItemIds.includes(getItemId(answer))) ? "moved" : "redundant";
+    return answers.some((answer) => unsignedItemIds.includes(getItemId(answer)))
+      ? "moved"
+      : "redundant";
   }
   if (table === "interventions") {
     return "notes" in payload && payload.notes !== content.notes ? "moved" : "redundant";
   }
   if (table === "inspections") {
     const signedInspection = content.inspections.find(({ id }) => id === rowId);
-    const isChange = ([field, value]) => field !== "is_scanned" && !isEqual(signedInspection?.[field], value);
+    const isChange = ([field, value]) =>
+      field !== "is_scanned" && !isEqual(signedInspection?.[field], value);
     if (op === "update") return Object.entries(payload).some(isChange) ? "moved" : "redundant";
     return op === "insert" && !signedInspection ? "moved" : "redundant";
   }
@@ -72,10 +79,18 @@ function classifyEntry(entry, { content, signedRowIds, unsignedItemIds, inserted
  * @returns {{ moved: object[], redundant: object[], kept: object[] }}
  */
 export function classifyRefusedEntries(entries, signedContent) {
-  const content = { inspections: [], part_lines: [], time_entries: [], attachments: [], ...signedContent };
+  const content = {
+    inspections: [],
+    part_lines: [],
+    time_entries: [],
+    attachments: [],
+    ...signedContent,
+  };
   const facts = {
     content,
-    signedRowIds: [...content.part_lines, ...content.time_entries, ...content.attachments].map(({ id }) => id),
+    signedRowIds: [...content.part_lines, ...content.time_entries, ...content.attachments].map(
+      ({ id }) => id,
+    ),
     unsignedItemIds: listUnsignedItemIds(entries, content),
     insertedRowIds: entries.filter(({ op }) => op === "insert").map(({ rowId }) => rowId),
   };
@@ -121,9 +136,14 @@ function listAttachments(patches) {
 export function redirectEntries(entries, { originalId, followUpId, inspections }) {
   const replacementsById = new Map([
     [originalId, followUpId],
-    ...inspections.map(({ id, equipment_id }) => [id, deriveInspectionId(followUpId, equipment_id)]),
+    ...inspections.map(({ id, equipment_id }) => [
+      id,
+      deriveInspectionId(followUpId, equipment_id),
+    ]),
   ]);
-  const movedAttachmentIds = entries.flatMap(({ patches }) => listAttachments(patches)).map(({ id }) => id);
+  const movedAttachmentIds = entries
+    .flatMap(({ patches }) => listAttachments(patches))
+    .map(({ id }) => id);
   let notesBaseText = "";
 
   return entries.map((entry) => {

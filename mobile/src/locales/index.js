@@ -4,7 +4,10 @@ import arAccounts from "./ar/accounts.json";
 import arChecklistTemplates from "./ar/checklistTemplates.json";
 import arCommon from "./ar/common.json";
 import arEquipment from "./ar/equipment.json";
+import arInspections from "./ar/inspections.json";
+import arInterventions from "./ar/interventions.json";
 import arNavigation from "./ar/navigation.json";
+import arPhotos from "./ar/photos.json";
 import arPlatform from "./ar/platform.json";
 import arReportDocument from "./ar/reportDocument.json";
 import arRounds from "./ar/rounds.json";
@@ -15,7 +18,10 @@ import enAccounts from "./en/accounts.json";
 import enChecklistTemplates from "./en/checklistTemplates.json";
 import enCommon from "./en/common.json";
 import enEquipment from "./en/equipment.json";
+import enInspections from "./en/inspections.json";
+import enInterventions from "./en/interventions.json";
 import enNavigation from "./en/navigation.json";
+import enPhotos from "./en/photos.json";
 import enPlatform from "./en/platform.json";
 import enReportDocument from "./en/reportDocument.json";
 import enRounds from "./en/rounds.json";
@@ -31,7 +37,10 @@ export const translations = {
     arChecklistTemplates,
     arCommon,
     arEquipment,
+    arInspections,
+    arInterventions,
     arNavigation,
+    arPhotos,
     arPlatform,
     arReportDocument,
     arRounds,
@@ -45,7 +54,10 @@ export const translations = {
     enChecklistTemplates,
     enCommon,
     enEquipment,
+    enInspections,
+    enInterventions,
     enNavigation,
+    enPhotos,
     enPlatform,
     enReportDocument,
     enRounds,

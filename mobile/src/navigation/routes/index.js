@@ -1,4 +1,5 @@
 import { accountsRoutes } from "./accountsRoutes";
+import { interventionRoutes } from "./interventionRoutes";
 import { menuRoutes } from "./menuRoutes";
 import { roundsRoutes } from "./roundsRoutes";
 import { signingRoutes } from "./signingRoutes";
@@ -8,6 +9,7 @@ import { syncRoutes } from "./syncRoutes";
 /** Every screen of a signed-in member, by route name. */
 export const routes = {
   ...accountsRoutes,
+  ...interventionRoutes,
   ...menuRoutes,
   ...roundsRoutes,
   ...signingRoutes,

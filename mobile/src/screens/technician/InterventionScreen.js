@@ -47,7 +47,9 @@ export function InterventionScreen({ navigation, route }) {
   function renderFooter() {
     if (isEditable) return <WorkFooter intervention={intervention} />;
     const hasActions = intervention.status === "closed" || canDoFieldWork(role);
-    return !isUnfinished(intervention) && hasActions && <FinishedFooter intervention={intervention} />;
+    return (
+      !isUnfinished(intervention) && hasActions && <FinishedFooter intervention={intervention} />
+    );
   }
 
   return (

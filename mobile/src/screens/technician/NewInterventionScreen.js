@@ -35,7 +35,13 @@ function MovedWorkBanner({ originalId, entryIds }) {
 
 /** Starts work outside a round: an inspection, a repair of `defectIds`, or a follow-up. */
 export function NewInterventionScreen({ navigation, route }) {
-  const { siteId: fixedSiteId, equipmentIds, followUpOfId, defectIds, movedEntryIds } = route.params ?? {};
+  const {
+    siteId: fixedSiteId,
+    equipmentIds,
+    followUpOfId,
+    defectIds,
+    movedEntryIds,
+  } = route.params ?? {};
   const { t } = useTranslation();
   const create = useAction(movedEntryIds ? moveToFollowUp : createIntervention);
   const isRepair = defectIds?.length > 0;

@@ -23,7 +23,12 @@ function YesNoInput({ item, value, onSave }) {
     };
   });
   return (
-    <ChoiceField accessibilityLabel={item.label} options={options} value={value} onChange={onSave} />
+    <ChoiceField
+      accessibilityLabel={item.label}
+      options={options}
+      value={value}
+      onChange={onSave}
+    />
   );
 }
 

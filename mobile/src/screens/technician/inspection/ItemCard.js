@@ -3,7 +3,15 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
 import { recordNote } from "../../../actions/answers";
-import { Banner, Card, Column, IconButton, Row, StatusChip, Text } from "../../../components/common";
+import {
+  Banner,
+  Card,
+  Column,
+  IconButton,
+  Row,
+  StatusChip,
+  Text,
+} from "../../../components/common";
 import { getItemBlockerReason, getItemState, getRangeViolation } from "../../../domain/checklists";
 import { useAction } from "../../../hooks/useAction";
 import { createUseStyles } from "../../../styles";

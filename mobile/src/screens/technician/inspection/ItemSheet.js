@@ -1,7 +1,15 @@
 import { useTranslation } from "react-i18next";
 
 import { markNotApplicable, recordValue } from "../../../actions/answers";
-import { ListRow, Row, RowCard, SectionHeader, Sheet, StatusChip, Text } from "../../../components/common";
+import {
+  ListRow,
+  Row,
+  RowCard,
+  SectionHeader,
+  Sheet,
+  StatusChip,
+  Text,
+} from "../../../components/common";
 import { AttachmentImage } from "../../../components/media/AttachmentImage";
 import { getItemState } from "../../../domain/checklists";
 import { useAction } from "../../../hooks/useAction";
@@ -30,7 +38,15 @@ function HistoryRow({ item, answer, chipLabel }) {
 }
 
 /** An item's further actions and its history, latest first. Mount it while it is open. */
-export function ItemSheet({ inspectionId, item, answers, isEditable, signedAnswers, onAddNote, onClose }) {
+export function ItemSheet({
+  inspectionId,
+  item,
+  answers,
+  isEditable,
+  signedAnswers,
+  onAddNote,
+  onClose,
+}) {
   const { t } = useTranslation();
   const setNotApplicable = useAction(markNotApplicable);
   const setValue = useAction(recordValue);
@@ -78,7 +94,12 @@ export function ItemSheet({ inspectionId, item, answers, isEditable, signedAnswe
           <SectionHeader variant="eyebrow" title={t("inspections.history")} />
           <RowCard>
             {[...answers].reverse().map((answer) => (
-              <HistoryRow key={answer.id} item={item} answer={answer} chipLabel={getChipLabel(answer)} />
+              <HistoryRow
+                key={answer.id}
+                item={item}
+                answer={answer}
+                chipLabel={getChipLabel(answer)}
+              />
             ))}
           </RowCard>
         </>

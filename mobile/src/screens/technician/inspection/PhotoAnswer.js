@@ -39,7 +39,9 @@ export function PhotoAnswer({ inspectionId, item, photoIds, isEditable }) {
           ))}
         </Row>
       )}
-      {isEditable && !isFull && <PhotoButtons onPhoto={(source) => add.run({ ...target, source })} />}
+      {isEditable && !isFull && (
+        <PhotoButtons onPhoto={(source) => add.run({ ...target, source })} />
+      )}
       {isEditable && isFull && (
         <Text variant="caption">{t("inspections.photoLimit", { limit: MAX_PHOTOS_PER_ITEM })}</Text>
       )}

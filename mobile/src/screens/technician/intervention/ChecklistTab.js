@@ -4,7 +4,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { openInspection } from "../../../actions/inspections";
-import { Banner, Button, CardList, EmptyState, NoMatchState, QueryState } from "../../../components/common";
+import {
+  Banner,
+  Button,
+  CardList,
+  EmptyState,
+  NoMatchState,
+  QueryState,
+} from "../../../components/common";
 import { EquipmentPickerSheet } from "../../../components/forms/EquipmentPicker";
 import { CollectPaymentButton } from "../../../components/money/CollectPaymentButton";
 import { filterUnits } from "../../../domain/inspections";
@@ -86,7 +93,12 @@ function UnitList({ units, intervention, isEditable, collaborators, onAddEquipme
   const footer = (
     <>
       {isEditable && (
-        <Button variant="tinted" icon="add" label={t("interventions.addEquipment")} onPress={onAddEquipment} />
+        <Button
+          variant="tinted"
+          icon="add"
+          label={t("interventions.addEquipment")}
+          onPress={onAddEquipment}
+        />
       )}
       {!isEditable && !hasUnits && <OfflineDetailsState />}
       {canReadPrices(role) && (
@@ -105,7 +117,9 @@ function UnitList({ units, intervention, isEditable, collaborators, onAddEquipme
       renderItem={(unit) => (
         <UnitRow
           unit={unit}
-          collaboratorName={collaborators.find(({ inspectionId }) => inspectionId === unit.id)?.name}
+          collaboratorName={
+            collaborators.find(({ inspectionId }) => inspectionId === unit.id)?.name
+          }
           isUnsigned={Boolean(signedIds) && !signedIds.has(unit.id)}
         />
       )}

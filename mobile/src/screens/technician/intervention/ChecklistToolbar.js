@@ -6,7 +6,13 @@ import { useLabour } from "../../../hooks/useLabour";
 import { InterventionMenu } from "./InterventionMenu";
 import { useClockButtonProps } from "./useClockButtonProps";
 
-export function ChecklistToolbar({ intervention, isEditable, searchText, onSearch, onAddEquipment }) {
+export function ChecklistToolbar({
+  intervention,
+  isEditable,
+  searchText,
+  onSearch,
+  onAddEquipment,
+}) {
   const { t } = useTranslation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { isOwnClockRunning } = useLabour(intervention.id);
@@ -14,7 +20,11 @@ export function ChecklistToolbar({ intervention, isEditable, searchText, onSearc
   return (
     <Row>
       <Column isFlexible>
-        <SearchField value={searchText} onChange={onSearch} placeholder={t("interventions.search")} />
+        <SearchField
+          value={searchText}
+          onChange={onSearch}
+          placeholder={t("interventions.search")}
+        />
       </Column>
       {isEditable && <IconButton {...clockButtonProps} isSelected={isOwnClockRunning} />}
       <IconButton

@@ -11,7 +11,10 @@ export function FinishedCard({ intervention, report }) {
   return (
     <Card>
       <Row gap="md">
-        <IconTile icon={isClosed ? "lock-closed" : "close"} tone={isClosed ? "success" : "neutral"} />
+        <IconTile
+          icon={isClosed ? "lock-closed" : "close"}
+          tone={isClosed ? "success" : "neutral"}
+        />
         <Column isFlexible gap="xxs">
           <Text variant="rowTitle">
             {report

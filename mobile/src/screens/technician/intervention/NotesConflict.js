@@ -42,9 +42,17 @@ export function NotesConflict({ interventionId, conflict }) {
   });
   return (
     <>
-      <Banner tone="warning" title={t("notes.conflictTitle")} message={t("notes.conflictMessage")} />
+      <Banner
+        tone="warning"
+        title={t("notes.conflictTitle")}
+        message={t("notes.conflictMessage")}
+      />
       <Row style={styles.versions}>
-        <VersionCard title={t("notes.ownText")} text={conflict.ownText} {...getButtonProps("own")} />
+        <VersionCard
+          title={t("notes.ownText")}
+          text={conflict.ownText}
+          {...getButtonProps("own")}
+        />
         <VersionCard
           title={t("notes.serverText")}
           text={conflict.serverText}

@@ -28,7 +28,11 @@ export function TimeSheet({ interventionId, timeEntry, now, onClose }) {
   });
 
   const submitMinutes = handleSubmit(async ({ minutes }) => {
-    const { isSaved } = await save.run({ interventionId, timeEntry, minutes: parseReading(minutes) });
+    const { isSaved } = await save.run({
+      interventionId,
+      timeEntry,
+      minutes: parseReading(minutes),
+    });
     if (isSaved) onClose();
   });
 
@@ -48,12 +52,22 @@ export function TimeSheet({ interventionId, timeEntry, now, onClose }) {
       {timeEntry && (
         <Button variant="dangerTinted" label={t("common.remove")} onPress={confirmRemoval} />
       )}
-      <Button isFlexible label={t("common.save")} isLoading={save.isPending} onPress={submitMinutes} />
+      <Button
+        isFlexible
+        label={t("common.save")}
+        isLoading={save.isPending}
+        onPress={submitMinutes}
+      />
     </>
   );
 
   return (
-    <Sheet isVisible title={t(timeEntry ? "time.correct" : "time.add")} footer={footer} onClose={onClose}>
+    <Sheet
+      isVisible
+      title={t(timeEntry ? "time.correct" : "time.add")}
+      footer={footer}
+      onClose={onClose}
+    >
       {save.error && <Banner tone="error" message={getErrorMessage(save.error)} />}
       <FormNumberField
         autoFocus

@@ -1,7 +1,17 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, EmptyState, HeroCard, ListRow, RowCard, SectionHeader, StatusChip, Text, Avatar } from "../../../components/common";
+import {
+  Button,
+  EmptyState,
+  HeroCard,
+  ListRow,
+  RowCard,
+  SectionHeader,
+  StatusChip,
+  Text,
+  Avatar,
+} from "../../../components/common";
 import { formatStopwatch, sumDurationsMs, sumLabourMinutes } from "../../../domain/labour";
 import { isOfficeRole } from "../../../domain/roles";
 import { useFormat } from "../../../hooks/useFormat";
@@ -106,7 +116,12 @@ export function TimeTab({ intervention, isEditable }) {
         />
       )}
       {isEditable && (
-        <Button variant="secondary" icon="add" label={t("time.add")} onPress={() => setSheetProps({})} />
+        <Button
+          variant="secondary"
+          icon="add"
+          label={t("time.add")}
+          onPress={() => setSheetProps({})}
+        />
       )}
       {sheetProps && (
         <TimeSheet

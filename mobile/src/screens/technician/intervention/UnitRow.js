@@ -13,7 +13,10 @@ const NOTE_BLOCKER_REASONS = ["out_of_range", "note_missing"];
 function getChipProps(t, unit, isUnsigned) {
   if (unit.isWithdrawn) return { tone: "neutral", label: t("interventions.withdrawn") };
   if (isUnsigned) return { tone: "warning", label: t("interventions.notInReport") };
-  if (isUnitToDo(unit) && unit.blockers.every(({ reason }) => NOTE_BLOCKER_REASONS.includes(reason))) {
+  if (
+    isUnitToDo(unit) &&
+    unit.blockers.every(({ reason }) => NOTE_BLOCKER_REASONS.includes(reason))
+  ) {
     return { tone: "warning", label: t("interventions.noteNeeded") };
   }
   if (unit.outcome) {
@@ -36,7 +39,9 @@ export const UnitRow = memo(function UnitRow({ unit, collaboratorName, isUnsigne
       title={equipment.type}
       subtitle={joinDetails(
         getEquipmentIdentifier(equipment),
-        collaboratorName ? t("interventions.isOnUnit", { name: collaboratorName }) : equipment.location,
+        collaboratorName
+          ? t("interventions.isOnUnit", { name: collaboratorName })
+          : equipment.location,
         isIncompleteDefect && t("interventions.unitProgress", { answeredCount, itemCount }),
       )}
       trailing={

@@ -76,8 +76,6 @@ export function useEquipmentFormRows({ equipmentId, replacedEquipmentId, interve
   return useStoreQuery({
     key: ["equipmentFormRows", sourceId, interventionId, ids.siteId, ids.systemId],
     tables: ["equipment", "interventions", "systems"],
-    // A form takes its default values once, so it must never start from a cached result.
-    gcTime: 0,
     async read(store) {
       const source = await store.getRow("equipment", sourceId);
       if (sourceId && !source) return null;

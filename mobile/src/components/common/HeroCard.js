@@ -1,14 +1,15 @@
 import { View } from "react-native";
 
-import { createUseStyles } from "../../styles";
+import { createUseStyles, useTheme } from "../../styles";
 import { Column } from "./Layout";
 import { Text } from "./Text";
 
-/** The violet card for a screen's main fact. `isAmount` enlarges the title. */
-export function HeroCard({ eyebrow, title, subtitle, isAmount, children }) {
+/** The violet card for a screen's main fact. `isAmount` enlarges the title; `tone` recolours it. */
+export function HeroCard({ eyebrow, title, subtitle, isAmount, tone = "brand", children }) {
   const styles = useStyles();
+  const { tones } = useTheme();
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, { backgroundColor: tones[tone].solid }]}>
       <View style={styles.circle} />
       <Column gap="sm">
         {Boolean(eyebrow) && (
@@ -37,7 +38,6 @@ const useStyles = createUseStyles(({ colors, radii, spacing }) => ({
     gap: spacing.md,
     padding: 20,
     borderRadius: radii.hero,
-    backgroundColor: colors.brand,
     overflow: "hidden",
   },
   circle: {

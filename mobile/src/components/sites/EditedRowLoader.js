@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { useStoreQuery } from "../../queries/storeQuery";
+import { useRow } from "../../queries/storeQuery";
 import { Screen } from "../common";
 
 function InitialRow({ row, children }) {
@@ -13,13 +13,7 @@ function InitialRow({ row, children }) {
  * set. A save is compared with that row, so it does not revert what a colleague changed meanwhile.
  */
 export function EditedRowLoader({ table, rowId, title, children }) {
-  const rowQuery = useStoreQuery({
-    key: ["editedRow", table, rowId],
-    tables: [table],
-    read: (store) => store.getRow(table, rowId),
-    // A cached row may be out of date.
-    gcTime: 0,
-  });
+  const rowQuery = useRow(table, rowId);
   if (rowId && !rowQuery.data) return <Screen title={title} query={rowQuery} />;
   return <InitialRow row={rowQuery.data ?? null}>{children}</InitialRow>;
 }

@@ -1,14 +1,6 @@
 import { addDaysToDate, getDateInTimeZone } from "../mobile/src/domain/dates";
 import { getFormatter } from "../mobile/src/utils/formatter";
-import {
-  expect,
-  goOffline,
-  goOnline,
-  insertRow,
-  pullRows,
-  test,
-  waitForUpToDate,
-} from "./support";
+import { expect, goOffline, goOnline, insertRow, pullRows, test, waitForUpToDate } from "./support";
 
 const pressButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
 const fillField = (page, name, text) => page.getByRole("textbox", { name, exact: true }).fill(text);

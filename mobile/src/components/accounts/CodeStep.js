@@ -45,8 +45,6 @@ export function CodeStep({ email, resendTimeMs, codeRequest, onBack }) {
   }
 
   const resendCode = () => codeRequest.mutate(email);
-  const resendLabel =
-    remainingSeconds > 0 ? t("signIn.resendIn", { seconds: remainingSeconds }) : t("signIn.resend");
 
   return (
     <>
@@ -63,13 +61,16 @@ export function CodeStep({ email, resendTimeMs, codeRequest, onBack }) {
       />
       <Row isSpread isWrapping>
         <Button variant="text" label={t("signIn.changeEmail")} onPress={onBack} />
-        <Button
-          variant="text"
-          label={resendLabel}
-          disabled={remainingSeconds > 0}
-          isLoading={codeRequest.isPending}
-          onPress={resendCode}
-        />
+        {remainingSeconds > 0 ? (
+          <Text color="textSecondary">{t("signIn.resendIn", { seconds: remainingSeconds })}</Text>
+        ) : (
+          <Button
+            variant="text"
+            label={t("signIn.resend")}
+            isLoading={codeRequest.isPending}
+            onPress={resendCode}
+          />
+        )}
       </Row>
     </>
   );

@@ -14,6 +14,7 @@ import {
   Screen,
   SearchField,
   StatusChip,
+  Text,
 } from "../../components/common";
 import { isAdmin } from "../../domain/roles";
 import { foldSearchText } from "../../domain/searchText";
@@ -56,10 +57,13 @@ export function MembersScreen({ navigation }) {
         icon={section.key === "invited" ? "mail" : "lock-closed"}
         tone={SECTION_TONES[section.key]}
         title={id === currentUser.id ? t("members.you", { name }) : name}
-        subtitle={email}
         trailing={<StatusChip label={t(`roles.${role}`)} tone={SECTION_TONES[section.key]} />}
         onPress={() => setSelectedId(id)}
-      />
+      >
+        <Text variant="caption" numberOfLines={1}>
+          {email}
+        </Text>
+      </ListRow>
     );
   }
 

@@ -3,6 +3,7 @@ import pytest
 from roundbook.database.models import Organisation
 from tests.support.accounts import create_newcomer_client, create_unique_email
 from tests.support.client import build_entry, build_file_metadata, get_payloads
+from tests.support.signing import Visit
 
 ORGANISATION_FIELDS = {
     "name": "Amman Safety",
@@ -76,6 +77,12 @@ def test_currency_changes_while_there_is_no_invoice(organisation, admin_client):
     push_update(admin_client, currency="JPY")
 
     assert organisation.get_row(Organisation, organisation.id).currency == "JPY"
+
+
+def test_currency_is_locked_once_an_invoice_exists(organisation, admin_client):
+    Visit(organisation, admin_client).issue_invoice()
+
+    assert push_update(admin_client, currency="JPY")["error"]["code"] == "currency_locked"
 
 
 def test_every_member_can_download_the_logo(admin_client, safety_manager_client):

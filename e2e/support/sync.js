@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import { insertRow, pushEntries } from "../../dev/testing/entries";
 import { deriveInspectionId } from "../../mobile/src/domain/derivedIds";
-import { insertRow } from "../../dev/testing/entries";
 
 const CHECKLIST_ITEMS = [
   { key: "seal", label: "Seal intact", type: "bool", required: true },
@@ -28,4 +28,22 @@ export async function seedStartedIntervention({ admin, technician, siteName = "H
     equipment_ids: [equipment.id],
   });
   return { site, intervention, inspectionId: deriveInspectionId(intervention.id, equipment.id) };
+}
+
+export function changeRole(admin, member, role) {
+  return pushEntries(admin, [
+    { table: "users", op: "update", row_id: member.id, payload: { role } },
+  ]);
+}
+
+/** Saves a new site from the Sites tab, and returns to that tab. */
+export async function addSite(page, t, fields) {
+  const pressButton = (name) => page.getByRole("button", { name, exact: true }).first().click();
+  await pressButton(t("sites.add"));
+  for (const [field, text] of Object.entries(fields)) {
+    await page.getByRole("textbox", { name: t(`sites.fields.${field}`), exact: true }).fill(text);
+  }
+  await pressButton(t("common.save"));
+  await page.getByRole("heading", { name: fields.name }).waitFor();
+  await pressButton(t("common.back"));
 }

@@ -3,6 +3,8 @@ import { Mutex } from "async-mutex";
 import { migrateDatabase } from "./migrations";
 import { createReader } from "./reader";
 
+const PAGE_CACHE_KIB = 32 * 1024;
+
 /**
  * Wraps one connection in a queue. Reads join the queue too: on a shared connection they would
  * otherwise see the uncommitted writes of an open transaction.
@@ -55,6 +57,8 @@ export async function openDatabase(connection, onCommit) {
 
   // With synchronous = FULL a committed save survives a power loss, not only a crash.
   await connection.execAsync("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL");
+  // Random ids scatter a pulled page over the indexes, which outgrow the default cache of 2 MB.
+  await connection.execAsync(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   await migrateDatabase({ ...reader, runTransaction });
 
   return {

@@ -18,6 +18,7 @@ const DATE_STYLES = {
 const TIME_STYLE = { hour: "2-digit", minute: "2-digit", hourCycle: "h23" };
 const DATE_ONLY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const TIME_ONLY_PATTERN = /^\d{2}:\d{2}/;
+const RIGHT_TO_LEFT_MARK = "\u200f";
 const BYTES_PER_KILOBYTE = 1024;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
@@ -125,7 +126,12 @@ function buildFormatter(language) {
 /** Returns the formatters of a language ("en" or "ar"). Needs no React, so documents use it too. */
 export const getFormatter = memoize(buildFormatter);
 
-/** Joins the non-empty details of a caption: "EQ-0042 · Corridor". */
+/**
+ * Joins the non-empty details of a caption: "EQ-0042 · Corridor". In Arabic each detail is a
+ * bidirectional isolate, or a Latin one would capture the number that follows it.
+ */
 export function joinDetails(...details) {
-  return details.filter(Boolean).join(" · ");
+  const texts = details.filter(Boolean);
+  if (i18n.language !== "ar" || texts.length < 2) return texts.join(" · ");
+  return RIGHT_TO_LEFT_MARK + texts.map((text) => `\u2068${text}\u2069`).join(" · ");
 }

@@ -1,3 +1,4 @@
+import { i18n } from "../i18n";
 import { getFormatter, joinDetails } from "./formatter";
 
 const english = getFormatter("en");
@@ -76,4 +77,15 @@ test.each([
 
 test("a caption leaves out missing details", () => {
   expect(joinDetails("EQ-0042", null, "", "Corridor")).toBe("EQ-0042 · Corridor");
+});
+
+describe("in Arabic", () => {
+  beforeEach(() => i18n.changeLanguage("ar"));
+  afterEach(() => i18n.changeLanguage("en"));
+
+  test("each detail of a caption is a bidirectional isolate", () => {
+    expect(joinDetails("Quay Street", "2 كم")).toBe(
+      "\u200f\u2068Quay Street\u2069 · \u20682 كم\u2069",
+    );
+  });
 });

@@ -50,7 +50,8 @@ test("a technician's day", async ({ admin, technician, openDevice, t, hasLongTex
 
   const round = await createRound(admin, { sites, technicians, windows: WINDOWS });
   await skipStops(technician, round.stops.slice(0, 1), "Closed for exams");
-  await captureWithText(page, "Closed for exams", "today");
+  await expect(page.getByText("Closed for exams")).toBeVisible();
+  await captureWithText(page, t("rounds.deviceCount", { count: 24 }), "today");
 
   await getButton(page, "Mill Lane Depot").click();
   await captureWithText(page, t("rounds.deviceCount", { count: 1 }), "stop");

@@ -102,12 +102,12 @@ function RoundOverview({ round, nextStopId }) {
 function NextStopButton({ stop, round }) {
   const { t } = useTranslation();
   const { openStop, isStarting } = useOpenStop();
-  const labelKey = isStopStarted(stop.state) ? "continueSite" : "startSite";
+  const labelKey = isStopStarted(stop.state) ? "continueNumber" : "startNumber";
   return (
     <Button
       isFlexible
       icon="play"
-      label={t(`rounds.stop.${labelKey}`, { siteName: stop.site.name })}
+      label={t(`rounds.stop.${labelKey}`, { number: round.stops.indexOf(stop) + 1 })}
       isLoading={isStarting}
       onPress={() => openStop(stop, round)}
     />

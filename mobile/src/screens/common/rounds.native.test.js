@@ -94,8 +94,9 @@ describe("the round editor", () => {
       interventions: [{ id: "visit", status: "in_progress" }],
     });
 
-    await screen.findByRole("button", { name: "Remove Mill Lane Depot" });
+    await screen.findByText("This site has no equipment yet");
 
+    expect(screen.getByRole("button", { name: "Remove Mill Lane Depot" })).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: "Remove Harbour Hotel" })).toBeNull();
   });
 });

@@ -10,12 +10,14 @@ import {
   EmptyState,
   IconTile,
   ListRow,
-  Text,
+  Row,
+  StatusChip,
 } from "../../../components/common";
 import { RoundProgressBar } from "../../../components/rounds/RoundProgressBar";
 import { RoundStatusChip } from "../../../components/rounds/RoundStatusChip";
 import { useRoundText } from "../../../components/rounds/useRoundText";
 import { useFormat } from "../../../hooks/useFormat";
+import { useTheme } from "../../../styles";
 import { joinDetails } from "../../../utils/formatter";
 
 export function WeekList({ rounds, selectedDate, newRoundAction }) {
@@ -50,6 +52,7 @@ function RoundRow({ round }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatStopSummary, formatTechnicians, listTechnicianNames } = useRoundText();
+  const { spacing } = useTheme();
   const [firstName] = listTechnicianNames(round.technician_ids);
   const skippedCount = round.stops.filter((stop) => stop.state === "skipped").length;
   return (
@@ -63,16 +66,16 @@ function RoundRow({ round }) {
           <IconTile icon="person-add" tone="warning" />
         )
       }
-      trailing={<RoundStatusChip status={round.status} />}
       onPress={() => navigation.navigate("RoundDetail", { roundId: round.id })}
     >
-      <Column gap="xs">
-        {skippedCount > 0 && (
-          <Text variant="caption" tone="warning">
-            {t("rounds.week.skipped", { skippedCount })}
-          </Text>
-        )}
+      <Column gap="sm" style={{ paddingTop: spacing.sm }}>
         {round.status === "in_progress" && <RoundProgressBar round={round} />}
+        <Row gap="xs" isWrapping>
+          <RoundStatusChip status={round.status} />
+          {skippedCount > 0 && (
+            <StatusChip tone="warning" label={t("rounds.week.skipped", { skippedCount })} />
+          )}
+        </Row>
       </Column>
     </ListRow>
   );

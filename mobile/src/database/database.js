@@ -2,6 +2,7 @@ import { Mutex } from "async-mutex";
 
 import { migrateDatabase } from "./migrations";
 import { createReader } from "./reader";
+import { updateSyncedTables } from "./syncedSchema";
 
 const PAGE_CACHE_KIB = 32 * 1024;
 
@@ -60,6 +61,7 @@ export async function openDatabase(connection, onCommit) {
   // Random ids scatter a pulled page over the indexes, which outgrow the default cache of 2 MB.
   await connection.execAsync(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   await migrateDatabase({ ...reader, runTransaction });
+  await runTransaction(updateSyncedTables);
 
   return {
     reader,

@@ -1,6 +1,4 @@
-import { SYNCED_TABLES } from "./tables";
-
-const CASE_INSENSITIVE_FIELDS = ["name", "code"];
+// The tables that exist only on the device. syncedSchema.js maintains the synced tables.
 
 const DEVICE_TABLES_SQL = `
   -- The server's version of each row that is patched or deleted. A null data means no such row.
@@ -69,38 +67,12 @@ const DEVICE_TABLES_SQL = `
   CREATE TABLE sync_state (key TEXT PRIMARY KEY, value TEXT NOT NULL);
 `;
 
-function buildFieldColumn(field) {
-  const collation = CASE_INSENSITIVE_FIELDS.includes(field) ? "COLLATE NOCASE" : "";
-  return `${field} ${collation} AS (data ->> '${field}') VIRTUAL`;
+function createDeviceTables(transaction) {
+  return transaction.executeScript(DEVICE_TABLES_SQL);
 }
 
-function buildSyncedTableSql(table, { fields, derived = {}, indexes = [], sparseIndexes = [] }) {
-  const columns = [
-    "id TEXT PRIMARY KEY",
-    "seq INTEGER NOT NULL",
-    ...Object.keys(derived).map((column) => `${column} TEXT`),
-    "data TEXT NOT NULL",
-    ...fields.map(buildFieldColumn),
-  ];
-  const buildIndexSql = (columnList) =>
-    `CREATE INDEX ix_${table}_${columnList.replaceAll(", ", "_")} ON ${table} (${columnList})`;
-  return [
-    `CREATE TABLE ${table} (${columns.join(", ")})`,
-    ...indexes.map(buildIndexSql),
-    ...sparseIndexes.map((column) => `${buildIndexSql(column)} WHERE ${column} IS NOT NULL`),
-  ].join(";\n");
-}
-
-async function createInitialSchema(transaction) {
-  await transaction.executeScript(DEVICE_TABLES_SQL);
-  const statements = Object.entries(SYNCED_TABLES).map(([table, definition]) =>
-    buildSyncedTableSql(table, definition),
-  );
-  await transaction.executeScript(statements.join(";\n"));
-}
-
-/** Append only. A migration may alter the device tables but must keep their rows. */
-export const MIGRATIONS = [createInitialSchema];
+/** Append only. A migration may alter these tables but must keep their rows. */
+export const MIGRATIONS = [createDeviceTables];
 
 /** Runs each migration above `user_version` in a transaction of its own. */
 export async function migrateDatabase(database, migrations = MIGRATIONS) {

@@ -14,13 +14,14 @@ export function useSyncStatus(selector) {
   return useZustandStore(useSyncEngine().status, selector);
 }
 
-/** Returns what the badge shows: `{state, count, isOnline, isTokenExpired}`. */
+/** Returns what the badge shows: `{state, count, pulledChangeCount, isOnline, isTokenExpired}`. */
 export function useSyncSummary() {
   const isTokenExpired = useSession((session) => session.isTokenExpired);
   return useSyncStatus(
     useShallow((status) => ({
       state: getBadgeState(status, isTokenExpired),
       count: status.pendingCount || status.attentionCount,
+      pulledChangeCount: status.pulledChangeCount,
       isOnline: status.isOnline,
       isTokenExpired,
     })),

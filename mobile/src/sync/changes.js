@@ -1,8 +1,9 @@
 import groupBy from "lodash/groupBy";
 import partition from "lodash/partition";
 
+import { writeVisibleRows } from "../database/syncedRows";
 import { isSyncedTable } from "../database/tables";
-import { rebuildVisibleRows, writeVisibleRows } from "./visibleRows";
+import { rebuildVisibleRows } from "./visibleRows";
 
 /** Returns the confirmed seq by row id, and the ids that have a record in `confirmed_rows`. */
 async function readStoredVersions(transaction, table, rowIds) {

@@ -11,6 +11,7 @@ import { createSyncStatus, readSyncCounts, SYNC_COUNT_TABLES } from "./syncStatu
 import { createUploader } from "./uploads";
 
 const PULL_INTERVAL_MS = 30_000;
+const EVICTION_INTERVAL_MS = 24 * 60 * 60_000;
 
 /**
  * Decides when the store syncs. Until `start`, nothing runs but explicit calls to `syncNow`.
@@ -24,6 +25,7 @@ export async function createSyncEngine(store, { getToken }) {
   let isStopped = false;
   let isStarted = false;
   let failureCount = 0;
+  let nextEvictionTime = 0;
   let retryTimer = null;
   let uploadTimer = null;
   let pullTimer = null;
@@ -166,7 +168,11 @@ export async function createSyncEngine(store, { getToken }) {
     clearInterval(pullTimer);
     pullTimer = setInterval(requestPull, PULL_INTERVAL_MS);
     resumeSync();
-    evictionTask.run();
+    // Not on every return to the foreground: it would remove old records from under an open screen.
+    if (Date.now() >= nextEvictionTime) {
+      nextEvictionTime = Date.now() + EVICTION_INTERVAL_MS;
+      evictionTask.run();
+    }
   }
 
   /** Stops the periodic pull and the socket. Queued work is still sent while the OS allows. */

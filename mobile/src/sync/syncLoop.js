@@ -3,6 +3,8 @@ import { affectsOwnRounds, getPrefetchRange, prefetchRounds } from "./prefetch";
 import { createPusher } from "./push";
 import { finishReload, isCursorExpired, startReload } from "./reload";
 
+const REQUEST_SUCCEEDED = { isOnline: true, lastError: null };
+
 /**
  * Exchanges rows with the server: push, pull, prefetch. It has no timers; the engine schedules it.
  * @param {import("./store").Store} store
@@ -23,7 +25,7 @@ export function createSyncLoop(store, status, onBatchSettled) {
     if (page.has_more) {
       isPullRequested = true;
       status.setState(({ pulledChangeCount }) => ({
-        isOnline: true,
+        ...REQUEST_SUCCEEDED,
         isPullComplete: false,
         pulledChangeCount: pulledChangeCount + page.changes.length,
       }));
@@ -35,13 +37,13 @@ export function createSyncLoop(store, status, onBatchSettled) {
       prefetchedDate = range.from;
     }
     await finishReload(store);
-    status.setState({ isOnline: true, isPullComplete: true, pulledChangeCount: 0 });
+    status.setState({ ...REQUEST_SUCCEEDED, isPullComplete: true, pulledChangeCount: 0 });
   }
 
   /** Makes one request. Push comes first, so a long pull never delays the user's work. */
   async function runStep(signal) {
     if (await pushBatch(signal)) {
-      status.setState({ isOnline: true });
+      status.setState(REQUEST_SUCCEEDED);
       onBatchSettled();
       return true;
     }

@@ -35,11 +35,12 @@ function SignedInBadge({ isCompact }) {
   const { formatNumber } = useFormat();
   const navigation = useNavigation();
   const summary = useSyncSummary();
-  const { state, count, isTokenExpired } = summary;
+  const { state, count, pulledChangeCount, isTokenExpired } = summary;
 
   const label = joinDetails(
     t(`sync.badge.${state}`, { count }),
     state === "pending" && isTokenExpired ? t("sync.badge.signIn") : null,
+    state === "syncing" && pulledChangeCount > 0 ? formatNumber(pulledChangeCount) : null,
   );
   const compactLabel = count > 0 ? formatNumber(count) : null;
   return (

@@ -67,6 +67,26 @@ test("Discard deletes the entry only after a confirmation", async () => {
   await waitFor(async () => expect(await listOutboxEntries(store)).toEqual([]));
 });
 
+test("a failed upload can be tried again", async () => {
+  const store = await createTestStore();
+  const file = await store.prepareAttachment({
+    text: "x",
+    fileName: "a.txt",
+    mimeType: "text/plain",
+  });
+  await store.enqueueAttachment(file);
+  await store.runTransaction((transaction) =>
+    transaction.executeScript(
+      "UPDATE outbox SET status = 'settled', is_applied = 1; UPDATE uploads SET status = 'failed'",
+    ),
+  );
+  await renderScreen(SyncLogScreen, { store });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Try again" }));
+
+  expect(await screen.findByText(/Waiting to upload/)).toBeOnTheScreen();
+});
+
 test("an expired token leads to the sign-in screen", async () => {
   const session = { isTokenExpired: true };
   const { sessionController } = await renderScreen(SyncLogScreen, { session });

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { useShallow } from "zustand/react/shallow";
 
 import { Banner, HeroCard } from "../../../components/common";
 import { useFormat } from "../../../hooks/useFormat";
@@ -10,14 +9,9 @@ import { getErrorMessage } from "../../../utils/errorMessages";
 export function SyncSummary() {
   const { t } = useTranslation();
   const { formatDateTime, formatNumber } = useFormat();
-  const { state, count, isOnline, isTokenExpired } = useSyncSummary();
-  const { lastPulledAt, lastError, pulledChangeCount } = useSyncStatus(
-    useShallow((status) => ({
-      lastPulledAt: status.lastPulledAt,
-      lastError: status.lastError,
-      pulledChangeCount: status.pulledChangeCount,
-    })),
-  );
+  const { state, count, pulledChangeCount, isOnline, isTokenExpired } = useSyncSummary();
+  const lastPulledAt = useSyncStatus((status) => status.lastPulledAt);
+  const lastError = useSyncStatus((status) => status.lastError);
   return (
     <>
       <HeroCard

@@ -1,4 +1,3 @@
-import { createFakePlatform } from "../../../dev/testing/fakePlatform";
 import {
   buildSealAnswer,
   buildSignableVisit,
@@ -18,8 +17,6 @@ import { getVisitForSigning } from "../queries/signing";
 import { sendDocument } from "./deliveries";
 import { signReport } from "./reports";
 
-jest.mock("react-native", () => ({}));
-
 const REPORT_ID = "report-1";
 const OPEN_DEFECT = {
   id: "defect-1",
@@ -30,9 +27,18 @@ const OPEN_DEFECT = {
   resolved_at: null,
 };
 
+/** Writes the HTML itself as the PDF. */
+function createPrintAdapter({ files }) {
+  async function createPdf(html) {
+    await files.writeText("printed.pdf", html);
+    return { uri: await files.getUri("printed.pdf") };
+  }
+  return { createPdf: jest.fn(createPdf) };
+}
+
 async function prepareSigning(rows = buildSignableVisit()) {
   const store = await createTestStore({ rows });
-  const { print } = createFakePlatform(store);
+  const print = createPrintAdapter(store);
   const visit = await getVisitForSigning(store, INTERVENTION_ID);
   const draft = buildReportDraft(visit, { reportId: REPORT_ID, now: TEST_TIME, language: "en" });
   const input = { draft, print, imageUriById: new Map(), strokes: [SIGNATURE_STROKE] };
@@ -201,7 +207,7 @@ describe("sendDocument", () => {
       documentType: "invoice",
       document: { id: "invoice-1", intervention_id: INTERVENTION_ID },
       pdfSource: { fileName: "Invoice.pdf", renderHtml: () => "<p>Invoice</p>" },
-      print: createFakePlatform(store).print,
+      print: createPrintAdapter(store),
     });
 
     const [{ payload }] = await listOutboxEntries(store);

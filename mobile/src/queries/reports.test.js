@@ -1,8 +1,6 @@
 import { createTestStore } from "../../../dev/testing/testStore";
 import { listReports } from "./reports";
 
-jest.mock("../context/StoreContext", () => ({}));
-
 function buildReport(id, day, fields) {
   const signed_at = `2027-01-0${day}T09:00:00.000Z`;
   return { id, site_id: "hotel", signer_name: "Robin", signed_at, failed_count: 0, ...fields };

@@ -66,7 +66,9 @@ describe("signReport", () => {
   test("closes the intervention and stops its clock", async () => {
     const { store } = await signVisit();
 
-    expect(await store.getRow("interventions", INTERVENTION_ID)).toMatchObject({ status: "closed" });
+    expect(await store.getRow("interventions", INTERVENTION_ID)).toMatchObject({
+      status: "closed",
+    });
     expect(await store.getRow("time_entries", "time-1")).toMatchObject({ stopped_at: TEST_TIME });
   });
 

@@ -1,0 +1,61 @@
+import { writeFileSync } from "node:fs";
+
+import { captureScreen, createUniqueEmail, expect, readOpenPdf, test } from "../support";
+import {
+  createCompletedVisit,
+  drawSignature,
+  getVisibleButton,
+  openSignature,
+  signAndClose,
+} from "../support/signing";
+
+const OUTCOMES = Array(24).fill("passed").with(1, "failed").with(2, "not_accessible");
+const LONG_SITE_NAME = "Harbour Hotel and International Conference Centre, East Wing";
+
+async function captureWithText(page, text, name) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, `signing-${name}`);
+}
+
+test("signing and reports", async ({ admin, technician, openDevice, t, hasLongText }) => {
+  const site = {
+    name: hasLongText ? LONG_SITE_NAME : "Harbour Hotel",
+    contact_name: "Robin Example",
+    contact_email: createUniqueEmail("bounce"),
+  };
+  const office = await openDevice(admin);
+  await office.getByRole("tab", { name: t("navigation.reports") }).click();
+  await captureWithText(office, t("reports.emptyTitle"), "reports-empty");
+
+  await createCompletedVisit({ admin, technician }, { outcomes: OUTCOMES, site });
+  const page = await openDevice(technician);
+  await openSignature(page, t);
+  await captureScreen(page, "signing-form");
+  await getVisibleButton(page, t("reportDocument.title")).click();
+  await expect(page.frameLocator("iframe").locator("h1")).toBeVisible();
+  await captureScreen(page, "signing-preview");
+  await page.getByRole("button", { name: t("common.close"), exact: true }).click();
+
+  const absenceSwitch = page.getByRole("switch");
+  await absenceSwitch.click();
+  await getVisibleButton(page, t("signature.confirm")).click();
+  await captureWithText(page, t("signature.missing"), "absent-errors");
+  await absenceSwitch.click();
+  await drawSignature(page, t);
+  await captureScreen(page, "signing-drawn");
+  await signAndClose(page, t);
+  await captureScreen(page, "signing-closed");
+
+  await expect(getVisibleButton(office, site.name)).toContainText(t("documents.sendStates.failed"));
+  await captureScreen(office, "signing-reports");
+  await getVisibleButton(office, site.name).click();
+  await captureWithText(office, t("documents.deliveryErrors.recipients_refused"), "report");
+  await getVisibleButton(office, t("documents.sendAgain")).click();
+  await getVisibleButton(office, t("documents.addRecipient")).click();
+  await captureScreen(office, "signing-send");
+  await office.getByRole("button", { name: t("common.close"), exact: true }).click();
+  await office.getByText(t("reports.hashHint")).scrollIntoViewIfNeeded();
+  await captureScreen(office, "signing-report-record");
+  await getVisibleButton(office, t("documents.openPdf")).click();
+  writeFileSync(test.info().outputPath("report.pdf"), await readOpenPdf(office));
+});

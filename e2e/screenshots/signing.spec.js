@@ -44,7 +44,7 @@ test("signing and reports", async ({ admin, technician, openDevice, t, hasLongTe
   await drawSignature(page, t);
   await captureScreen(page, "signing-drawn");
   await signAndClose(page, t);
-  await captureScreen(page, "signing-closed");
+  await captureWithText(page, site.contact_email, "closed");
 
   await expect(getVisibleButton(office, site.name)).toContainText(t("documents.sendStates.failed"));
   await captureScreen(office, "signing-reports");

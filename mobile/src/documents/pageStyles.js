@@ -106,13 +106,14 @@ export const pageStyles = css`
   }
   .letterhead {
     display: flex;
+    flex-wrap: wrap;
     justify-content: space-between;
-    gap: 20px;
+    gap: 8px 20px;
     padding-bottom: 14px;
     border-bottom: 3px solid var(--brand);
   }
   .letterhead > * {
-    flex: 1;
+    flex: 1 1 220px;
   }
   .letterhead .issuer {
     text-align: end;
@@ -121,6 +122,11 @@ export const pageStyles = css`
     max-width: 160px;
     max-height: 56px;
   }
+  @media screen and (max-width: 490px) {
+    .letterhead .issuer {
+      text-align: start;
+    }
+  }
   .facts {
     display: flex;
     flex-wrap: wrap;
@@ -128,7 +134,7 @@ export const pageStyles = css`
     margin: 16px 0 0;
   }
   .facts > div {
-    flex: 1 1 150px;
+    flex: 1 1 130px;
   }
   .facts dt {
     color: var(--muted);

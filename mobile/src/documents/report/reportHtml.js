@@ -54,10 +54,16 @@ function renderNotes({ content, t }) {
   return renderSection(t("reportDocument.notes"), renderText(content.notes));
 }
 
+function renderDefectState({ state }, t) {
+  return state === "repaired"
+    ? renderBadge("success", t("reportDocument.repaired"))
+    : renderBadge("error", t("reportDocument.open"));
+}
+
 function renderDefects(context) {
   const { content, t } = context;
   if (content.defects.length === 0) return null;
-  const columns = ["equipment", "finding", "severity", "status"].map((name) => ({
+  const columns = ["equipment", "finding", "status"].map((name) => ({
     label: t(`reportDocument.${name}`),
   }));
   const rows = content.defects.map((defect) => [
@@ -65,10 +71,8 @@ function renderDefects(context) {
       <p class="muted">${renderEquipmentDetails(defect.equipment, t)}</p>`,
     html`<p>${renderText(defect.description)}</p>
       ${renderPhotos(defect.photo_ids, context)}`,
-    t(`reportDocument.severities.${defect.severity}`),
-    defect.state === "repaired"
-      ? renderBadge("success", t("reportDocument.repaired"))
-      : renderBadge("error", t("reportDocument.open")),
+    html`${renderDefectState(defect, t)}
+      <p class="muted">${t(`reportDocument.severities.${defect.severity}`)}</p>`,
   ]);
   return renderSection(t("reportDocument.defects"), renderTable(columns, rows));
 }

@@ -3,11 +3,12 @@ import { css } from "../html";
 export const reportStyles = css`
   .tiles {
     display: flex;
+    flex-wrap: wrap;
     gap: 10px;
     margin-top: 18px;
   }
   .tiles > div {
-    flex: 1;
+    flex: 1 1 120px;
     padding: 10px 14px;
     border-radius: 12px;
     font-weight: 700;

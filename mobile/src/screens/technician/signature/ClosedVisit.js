@@ -19,11 +19,12 @@ function useLeaveAction(roundId) {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const { data: round } = useRound(roundId);
-  if (!round || user.role !== "technician") {
+  if (!roundId || user.role !== "technician") {
     return { label: t("common.done"), icon: "checkmark", onPress: () => navigation.goBack() };
   }
+  const isRoundFinished = round && !findNextStop(round.stops);
   return {
-    label: t(findNextStop(round.stops) ? "signature.nextStop" : "signature.finishRound"),
+    label: t(isRoundFinished ? "signature.finishRound" : "signature.nextStop"),
     icon: "today-outline",
     onPress: () => navigation.popTo("Tabs", { screen: "Today" }),
   };

@@ -13,7 +13,7 @@ const { width, height } = SIGNATURE_SIZE;
 const BASELINE = { x1: width * 0.07, x2: width * 0.93, y1: height * 0.78, y2: height * 0.78 };
 
 /** Collects the points of a drag in signature coordinates. */
-function createStrokeGesture({ scale, onStrokeChange, onStrokeEnd }) {
+function createStrokeRecorder({ scale, onStrokeChange, onStrokeEnd }) {
   let stroke = [];
   function addPoint({ x, y }) {
     stroke = [...stroke, { x: x * scale, y: y * scale }];
@@ -24,14 +24,22 @@ function createStrokeGesture({ scale, onStrokeChange, onStrokeEnd }) {
     stroke = [];
     onStrokeChange(null);
   }
-  // With no minimum distance, the pad takes the touch before the page can scroll.
+  return { addPoint, endStroke };
+}
+
+/**
+ * With no minimum distance, the pad takes the touch before the page can scroll. The recorder is
+ * separate because Babel turns callbacks defined here into worklets, which copy their variables.
+ */
+function createStrokeGesture(recorderOptions) {
+  const recorder = createStrokeRecorder(recorderOptions);
   return Gesture.Pan()
     .withTestId("signature-gesture")
     .runOnJS(true)
     .minDistance(0)
-    .onBegin(addPoint)
-    .onUpdate(addPoint)
-    .onFinalize(endStroke);
+    .onBegin(recorder.addPoint)
+    .onUpdate(recorder.addPoint)
+    .onFinalize(recorder.endStroke);
 }
 
 /** A form field whose value is a list of strokes. */

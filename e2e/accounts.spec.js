@@ -8,7 +8,6 @@ import {
   expect,
   getSyncBadge,
   pullRows,
-  pushEntries,
   test,
   waitForUpToDate,
 } from "./support";
@@ -19,6 +18,7 @@ import {
   openSettings,
   requestCode,
   signOutFromSettings,
+  updateMember,
 } from "./support/accounts";
 
 test("a new address signs in by mailed code and creates an organisation", async ({
@@ -70,19 +70,26 @@ test("an invited person joins, and the admin's list shows it live", async ({
   await expect(adminPage.getByRole("button", { name: "Alex Kim" })).toBeVisible();
 });
 
-test("a role change and a deactivation reach an open device", async ({
+test("a safety manager who becomes an admin gets its screens and the rates", async ({
   admin,
-  technician,
+  safetyManager,
   openDevice,
+  t,
 }) => {
+  const page = await openDevice(safetyManager);
+  await openSettings(page, t);
+
+  await updateMember(admin, safetyManager, { role: "admin" });
+
+  await page.getByRole("button", { name: "Rates, tax" }).click();
+  await expect(page.getByRole("textbox", { name: "Labour rate per hour" })).toHaveValue("40.00");
+});
+
+test("deactivation reaches an open device", async ({ admin, technician, openDevice }) => {
   const page = await openDevice(technician);
-  const updateTechnician = (payload) =>
-    pushEntries(admin, [{ table: "users", row_id: technician.id, op: "update", payload }]);
 
-  await updateTechnician({ role: "safety_manager" });
-  await expect(page.getByRole("tab", { name: "Today" })).toBeHidden();
+  await updateMember(admin, technician, { active: false });
 
-  await updateTechnician({ active: false });
   await expect(getSyncBadge(page)).toHaveAccessibleName(/Sign in/);
 });
 

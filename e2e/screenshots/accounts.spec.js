@@ -9,7 +9,6 @@ import {
   getSyncBadge,
   goOffline,
   goOnline,
-  pushEntries,
   test,
 } from "../support";
 import {
@@ -19,6 +18,7 @@ import {
   enterCode,
   openSettings,
   requestCode,
+  updateMember,
 } from "../support/accounts";
 
 const LONG_NAME = "Maximiliana Featherstonehaugh-Wolfeschlegelstein";
@@ -70,9 +70,7 @@ test("members", async ({ organisation, admin, dispatcher, openDevice, hasLongTex
   await organisation.addMember("technician", { name: technicianName });
   const invitation = { email: createUniqueEmail("sofia"), name: "Sofia Marin" };
   await admin.api.post("/invitations", { ...invitation, role: "safety_manager" });
-  await pushEntries(admin, [
-    { table: "users", row_id: dispatcher.id, op: "update", payload: { active: false } },
-  ]);
+  await updateMember(admin, dispatcher, { active: false });
   const page = await openDevice(admin);
   await openSettings(page, t);
   await pressButton(page, t("members.title"));

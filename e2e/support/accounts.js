@@ -1,4 +1,9 @@
 // Steps of the account screens. `t` is the fixture of that name.
+import { pushEntries } from "../../dev/testing/entries";
+
+export function updateMember(admin, member, payload) {
+  return pushEntries(admin, [{ table: "users", row_id: member.id, op: "update", payload }]);
+}
 
 export async function requestCode(page, { t, mailSink }, email) {
   await page.getByRole("textbox", { name: t("signIn.email") }).fill(email);

@@ -6,7 +6,7 @@ import { updateOrganisation } from "../../actions/organisation";
 import { AdminOnly } from "../../components/accounts/AdminOnly";
 import { LogoField } from "../../components/accounts/LogoField";
 import { parseRateFields, RateFields } from "../../components/accounts/RateFields";
-import { SectionHeader, showToast } from "../../components/common";
+import { Screen, SectionHeader, showToast, Skeleton } from "../../components/common";
 import { FormField, FormScreen, FormTextField, getFieldRules } from "../../components/forms";
 import { useStore } from "../../context/StoreContext";
 import { formatDecimalAmount } from "../../domain/money";
@@ -86,9 +86,17 @@ function OrganisationForm({ onSaved }) {
 
 export function OrganisationSettingsScreen({ navigation }) {
   const { t } = useTranslation();
+  // A safety manager who has just become an admin has no rates until the store has reloaded.
+  const hasRates = useOrganisation().labour_rate_minor !== null;
   return (
     <AdminOnly title={t("organisation.title")}>
-      <OrganisationForm onSaved={() => navigation.goBack()} />
+      {hasRates ? (
+        <OrganisationForm onSaved={() => navigation.goBack()} />
+      ) : (
+        <Screen title={t("organisation.title")}>
+          <Skeleton />
+        </Screen>
+      )}
     </AdminOnly>
   );
 }

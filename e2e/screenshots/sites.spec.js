@@ -90,18 +90,19 @@ test("a site and its equipment", async ({ admin, openDevice, t, hasLongText }) =
   await page.getByRole("tab", { name: t("sites.tabs.details") }).click();
   await captureWithText(page, "facilities@example.com", "site-details");
   await page.getByRole("tab", { name: t("sites.tabs.history") }).click();
-  await captureWithText(page, t("history.failedCount", { count: 1 }), "site-history");
+  await captureWithText(page, t("history.passedCount", { count: 1 }), "site-history");
 
   await page.getByRole("tab", { name: t("sites.tabs.equipment") }).click();
   await pressButton(page, "CO₂ 5 kg");
   await captureWithText(page, t("equipment.heroStates.defective"), "equipment-defective");
   await pressButton(page, t("common.back"));
   await pressButton(page, "Powder 6 kg");
+  await expect(page.getByText(t("outcomes.passed")).first()).toBeAttached();
   await captureWithText(page, TEMPLATE.name, "equipment");
   await page.getByRole("button", { name: t("equipment.retire") }).scrollIntoViewIfNeeded();
   await captureWithText(page, t("outcomes.passed"), "equipment-history");
   await pressButton(page, t("equipment.edit"));
-  await captureWithText(page, t("equipment.sections.schedule"), "equipment-form");
+  await captureWithText(page, TEMPLATE.name, "equipment-form");
   await pressButton(page, t("common.back"));
   await pressButton(page, t("equipment.replace"));
   await captureWithText(page, t("equipment.sections.schedule"), "equipment-replace");

@@ -51,6 +51,7 @@ export function PlacementFields({ isSiteFixed }) {
         name="system_id"
         label={t("equipment.fields.system_id")}
         options={(systems ?? []).map((system) => ({ value: system.id, label: system.name }))}
+        placeholder={systems ? undefined : t("common.loading")}
         disabled={!siteId}
         rules={REQUIRED_RULES}
       />

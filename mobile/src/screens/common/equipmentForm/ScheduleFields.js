@@ -38,7 +38,7 @@ export function ScheduleFields({ equipment }) {
   const [templateId, intervalText, lastDone] = useWatch({
     name: ["checklist_template_id", "interval_days", "last_done"],
   });
-  const { data: templates = [] } = useChecklistTemplates();
+  const { data: templates = [], isPending } = useChecklistTemplates();
   const intervalRules = getFieldRules("EquipmentCreate", "interval_days", { isInteger: true });
   const nextDue = previewNextDue({ equipment, intervalText, lastDone, today, intervalRules });
 
@@ -55,7 +55,7 @@ export function ScheduleFields({ equipment }) {
         isClearable
         name="checklist_template_id"
         label={t("equipment.fields.checklist_template_id")}
-        placeholder={t("equipment.noChecklist")}
+        placeholder={t(isPending ? "common.loading" : "equipment.noChecklist")}
         options={templates
           .filter((template) => !template.retired_on || template.id === templateId)
           .map((template) => ({ value: template.id, label: template.name }))}

@@ -5,14 +5,26 @@ import { Button, Column, IconButton, ListRow, Row, RowCard } from "../../../comp
 import { Field } from "../../../components/forms";
 import { useStore } from "../../../context/StoreContext";
 import { buildItem, moveItem } from "../../../domain/checklistItems";
-import { useFormat } from "../../../hooks/useFormat";
-import { describeItem, ITEM_TYPE_ICONS } from "./itemDescriptions";
+import { getExpectedValue } from "../../../domain/checklists";
+import { joinDetails } from "../../../utils/formatter";
+import { useAnswerText } from "../../technician/inspection/useAnswerText";
 import { ItemSheet } from "./ItemSheet";
+import { ITEM_TYPE_ICONS } from "./itemTypeIcons";
+
+function ItemRow({ item, ...rowProps }) {
+  const { t } = useTranslation();
+  const { formatRange } = useAnswerText(item);
+  const summary = joinDetails(
+    formatRange() ?? t(`checklistTemplates.types.${item.type}`),
+    item.type === "bool" && !getExpectedValue(item) && t("checklistTemplates.expectsNo"),
+    t(item.required ? "common.required" : "common.optional"),
+  );
+  return <ListRow title={item.label} subtitle={summary} {...rowProps} />;
+}
 
 /** A field whose value is a checklist's items, in order. */
 export function ItemListField({ value: items, onChange, error }) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormat();
   const store = useStore();
   // The index after the last item stands for a new one.
   const [editedIndex, setEditedIndex] = useState(null);
@@ -49,10 +61,9 @@ export function ItemListField({ value: items, onChange, error }) {
         {items.length > 0 && (
           <RowCard>
             {items.map((item, index) => (
-              <ListRow
+              <ItemRow
                 key={item.key}
-                title={item.label}
-                subtitle={describeItem(item, { t, formatNumber })}
+                item={item}
                 {...(isReordering
                   ? { trailing: renderMoveButtons(item, index) }
                   : { icon: ITEM_TYPE_ICONS[item.type], onPress: () => setEditedIndex(index) })}

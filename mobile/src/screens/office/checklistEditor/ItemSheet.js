@@ -13,7 +13,7 @@ import {
 import { buildItemDraft, ITEM_TYPES } from "../../../domain/checklistItems";
 import { parseReading } from "../../../domain/numberInput";
 import { createUseStyles } from "../../../styles";
-import { ITEM_TYPE_ICONS } from "./itemDescriptions";
+import { ITEM_TYPE_ICONS } from "./itemTypeIcons";
 
 function NumberSettings({ control }) {
   const styles = useStyles();

@@ -5,12 +5,11 @@ import { Button, Card, Sheet, Text } from "../../../components/common";
 import { ChoiceField, Field, NumberField, TextField } from "../../../components/forms";
 import { getExpectedValue, getRangeViolation } from "../../../domain/checklists";
 import { parseReading } from "../../../domain/numberInput";
-import { useFormat } from "../../../hooks/useFormat";
-import { describeRange } from "./itemDescriptions";
+import { useAnswerText } from "../../technician/inspection/useAnswerText";
 
 function ItemPreview({ item }) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormat();
+  const { formatRange } = useAnswerText(item);
   const [value, setValue] = useState("");
   const fieldProps = { label: item.label, value, onChange: setValue };
   const requirement = item.required ? t("common.required") : undefined;
@@ -31,7 +30,7 @@ function ItemPreview({ item }) {
         <NumberField
           {...fieldProps}
           isSigned
-          detail={describeRange(item, { t, formatNumber }) ?? requirement}
+          detail={formatRange() ?? requirement}
           suffix={item.unit ?? undefined}
           tone={isOutOfRange ? "warning" : undefined}
           hint={isOutOfRange ? t("checklistTemplates.rangeHint") : undefined}

@@ -77,7 +77,7 @@ export function SiteInformation({ site }) {
       <SectionHeader title={t("sites.contact")} />
       <ContactCard site={site} />
       {canReadPrices(role) && <BillingSection site={site} />}
-      <SectionHeader title={t("sites.site")} />
+      <SectionHeader title={site.name} />
       <RowCard>
         {canEdit && (
           <ListRow

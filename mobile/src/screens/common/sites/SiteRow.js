@@ -16,7 +16,7 @@ export function SiteRow({ site, onPress }) {
       icon={site.retired_on ? "archive" : "business"}
       tone={site.retired_on ? "neutral" : "brand"}
       title={site.name}
-      subtitle={joinDetails(site.address, summary)}
+      subtitle={joinDetails(summary, site.address)}
       onPress={onPress}
     >
       {overdueCount + defectiveCount > 0 && (

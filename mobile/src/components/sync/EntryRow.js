@@ -1,14 +1,13 @@
-import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useFormat } from "../../hooks/useFormat";
-import { useAttachmentUri } from "../../queries/attachmentFiles";
 import { useEntryDetails } from "../../queries/entryDetails";
 import { useOrganisation } from "../../queries/users";
 import { createUseStyles } from "../../styles";
 import { describeEntryFields, getEntrySubject, getEntryTitle } from "../../utils/entryText";
 import { KeyValueRow, ListRow, Row, Text } from "../common";
+import { AttachmentImage } from "../media/AttachmentImage";
 
 const ICON_BY_TABLE = {
   attachments: "attach",
@@ -34,13 +33,6 @@ const ICON_BY_TABLE = {
 };
 /** A longer value reads better under its label than beside it. */
 const MAX_INLINE_VALUE_LENGTH = 32;
-
-function EntryPhoto({ attachmentId }) {
-  const styles = useStyles();
-  const { t } = useTranslation();
-  const { data: uri } = useAttachmentUri(attachmentId);
-  return <Image source={uri} alt={t("sync.photoCount", { count: 1 })} style={styles.photo} />;
-}
 
 function EntryContent({ entry, details }) {
   const styles = useStyles();
@@ -68,7 +60,7 @@ function EntryContent({ entry, details }) {
       {details.photoIds.length > 0 && (
         <Row isWrapping>
           {details.photoIds.map((attachmentId) => (
-            <EntryPhoto key={attachmentId} attachmentId={attachmentId} />
+            <AttachmentImage key={attachmentId} attachmentId={attachmentId} label={t("sync.photoCount", { count: 1 })} style={styles.photo} />
           ))}
         </Row>
       )}
@@ -108,5 +100,5 @@ const useStyles = createUseStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.tile,
     backgroundColor: colors.background,
   },
-  photo: { width: 88, height: 88, borderRadius: radii.tile, backgroundColor: colors.brandTint },
+  photo: { width: 88, height: 88, borderRadius: radii.tile },
 }));

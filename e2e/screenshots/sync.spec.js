@@ -1,5 +1,14 @@
-import { captureScreen, expect, getSyncBadge, goOffline, goOnline, test } from "../support";
-import { addSite, changeRole } from "../support/sync";
+import {
+  captureScreen,
+  expect,
+  getSyncBadge,
+  goOffline,
+  goOnline,
+  pushEntries,
+  test,
+  waitForUpToDate,
+} from "../support";
+import { addSite, changeRole, seedStartedIntervention } from "../support/sync";
 
 const ACCESS_NOTES = "Keys at reception. The plant room is behind the kitchen, on level -1.";
 
@@ -33,4 +42,31 @@ test("the sync log", async ({ admin, dispatcher, openDevice, t, hasLongText }) =
   await dispatcher.api.delete("/auth/sessions/current");
   await waitForText(t("sync.signInAgain"));
   await captureScreen(page, "sync-log-signed-out");
+});
+
+test("the sync log after the intervention was cancelled", async ({
+  admin,
+  technician,
+  openDevice,
+  t,
+}) => {
+  const {
+    site,
+    intervention: { id },
+  } = await seedStartedIntervention({ admin, technician });
+  const page = await openDevice(technician);
+  await page.getByRole("button", { name: site.name }).click();
+  await page.getByRole("button", { name: "Powder 6 kg" }).click();
+  await goOffline(page);
+  await page.getByRole("textbox", { name: "Pressure", exact: true }).fill("14.2");
+  await page.getByRole("radio", { name: t("common.yes") }).click();
+  await expect(getSyncBadge(page)).toHaveAccessibleName(t("sync.badge.pending", { count: 2 }));
+  const payload = { status: "cancelled" };
+  await pushEntries(admin, [{ table: "interventions", op: "update", row_id: id, payload }]);
+  await goOnline(page);
+
+  await getSyncBadge(page).click();
+  await expect(page.getByText(t("sync.affectedCount", { count: 2 }))).toBeVisible();
+  await expect(page.getByText("14.2 bar")).toBeVisible();
+  await captureScreen(page, "sync-log-closed");
 });

@@ -60,7 +60,12 @@ function EntryContent({ entry, details }) {
       {details.photoIds.length > 0 && (
         <Row isWrapping>
           {details.photoIds.map((attachmentId) => (
-            <AttachmentImage key={attachmentId} attachmentId={attachmentId} label={t("sync.photoCount", { count: 1 })} style={styles.photo} />
+            <AttachmentImage
+              key={attachmentId}
+              attachmentId={attachmentId}
+              label={t("sync.photoCount", { count: 1 })}
+              style={styles.photo}
+            />
           ))}
         </Row>
       )}

@@ -85,6 +85,7 @@ function MainAction() {
   ) : (
     <Button
       isFlexible
+      variant="tinted"
       icon="sync"
       label={t("sync.syncNow")}
       isLoading={isSyncing}

@@ -6,7 +6,6 @@ import {
   goOnline,
   pushEntries,
   test,
-  waitForUpToDate,
 } from "../support";
 import { addSite, changeRole, seedStartedIntervention } from "../support/sync";
 

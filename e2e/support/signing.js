@@ -104,8 +104,11 @@ export async function createCompletedVisit({ admin, technician }, options = {}) 
     },
   ]);
   for (const [index, { id, sha256 }] of photoRows.entries()) {
-    const file = new File([photos[index]], "label.jpg");
-    await technician.api.postForm("/attachments", { id, sha256, file });
+    const form = new FormData();
+    form.set("id", id);
+    form.set("sha256", sha256);
+    form.set("file", new Blob([photos[index]]));
+    await technician.api.post("/attachments", form);
   }
   return { site, equipment, interventionId };
 }

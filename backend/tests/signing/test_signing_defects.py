@@ -35,6 +35,14 @@ def test_unit_that_still_fails_after_a_repair_stays_defective(organisation, visi
     assert open_ids == [derive_defect_id(inspection.id)]
 
 
+def test_failed_unit_that_was_retired_gets_no_defect(organisation, visit):
+    inspection = visit.add_inspection(retired_on=SIGNED_AT.date())
+
+    result = visit.sign(build_signed_inspection(inspection, "failed"))
+
+    assert (result["status"], organisation.get_rows(Defect)) == ("accepted", [])
+
+
 def test_signed_repair_resolves_the_defect(organisation, visit):
     equipment = organisation.add_equipment(visit.site)
     defect = visit.add_defect(equipment.id, resolved_intervention_id=visit.intervention.id)

@@ -105,6 +105,15 @@ describe("signReport", () => {
     expect(await listDefects(store)).toEqual(defects);
   });
 
+  test("raises no defect for a failed unit that was retired", async () => {
+    const rows = buildSignableVisit(["failed"]);
+    rows.equipment[0].retired_on = "2027-01-11";
+
+    const { store } = await signVisit(rows);
+
+    expect(await listDefects(store)).toEqual([]);
+  });
+
   test("resolves a repaired defect", async () => {
     const repair = { equipment_id: "passed", resolved_intervention_id: INTERVENTION_ID };
     const defects = [{ ...OPEN_DEFECT, ...repair }];
@@ -164,6 +173,12 @@ describe("the printed report", () => {
 
     expect(printedHtml).toContain("Pressure gauge");
     expect(printedHtml).not.toMatch(/€|15\.00|85\.40/);
+  });
+
+  test("gives each unit's next due date", async () => {
+    const { printedHtml } = await signVisit(buildSignableVisit(["passed", "not_accessible"]));
+
+    expect(printedHtml).toMatch(/Next due 10 Jul 2027[^]*Next due 5 Jan 2027/);
   });
 
   test("says that the customer was not available, and why", async () => {

@@ -8,6 +8,12 @@ export const pageStyles = css`
   @page {
     size: A4;
     margin: ${PAGE_MARGINS.top}pt ${PAGE_MARGINS.right}pt;
+    @bottom-center {
+      content: counter(page) " / " counter(pages);
+      direction: ltr;
+      color: #675a7e;
+      font: 10px sans-serif;
+    }
   }
   :root {
     --brand: #5b21b6;

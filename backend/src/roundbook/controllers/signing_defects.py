@@ -27,8 +27,12 @@ def resolve_repaired_defects(context: WriteContext, report: Report, content: Sig
 def raise_missing_defects(
     context: WriteContext, report: Report, inspections: list[SignedInspection]
 ) -> None:
-    """Raise a defect for each failed unit that has no open one from this intervention."""
-    failures = {row.equipment_id: row for row in inspections if row.outcome is Outcome.FAILED}
+    """Raise a defect for each failed unit in service that has no open one from this visit."""
+    failures = {
+        row.equipment_id: row
+        for row in inspections
+        if row.outcome is Outcome.FAILED and not context.get(Equipment, row.equipment_id).retired_on
+    }
     open_defects = context.query(
         Defect,
         is_in_ids(Defect.equipment_id, failures),

@@ -16,6 +16,7 @@ from pydantic import (
 from roundbook.domain.checklists import MAX_PHOTOS_PER_ITEM
 from roundbook.domain.enums import AttachmentKind, Outcome, Severity
 from roundbook.schemas.common import (
+    Day,
     LongText,
     MinorUnits,
     Name,
@@ -82,6 +83,7 @@ class SignedInspection(RequestModel):
     outcome: Outcome
     note: LongText | None = None
     is_scanned: bool = False
+    next_due: Day | None = Field(default=None, description="As printed. Null for a retired unit.")
     failure_description: LongText | None = Field(
         default=None, description="Describes the defect that a failed inspection raises."
     )

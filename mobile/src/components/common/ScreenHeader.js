@@ -11,6 +11,9 @@ import { Row } from "./Layout";
 import { SyncBadge } from "./SyncBadge";
 import { Text } from "./Text";
 
+// A longer title does not fit beside the sync badge at the size of `pageTitle`.
+const MAX_PAGE_TITLE_LENGTH = 13;
+
 function useIsRootScreen() {
   const route = useRoute();
   const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
@@ -27,6 +30,7 @@ export function ScreenHeader({ title, subtitle, action, hasSyncBadge = true, onB
   // The list beside the pane shows the badge.
   const isBadgeVisible = !useContext(DetailPaneContext) && hasSyncBadge;
   const isLarge = useIsRootScreen() && !onBack;
+  const largeVariant = title?.length > MAX_PAGE_TITLE_LENGTH ? "title" : "pageTitle";
   const caption = Boolean(subtitle) && (
     <Text variant="caption" numberOfLines={1}>
       {subtitle}
@@ -46,7 +50,7 @@ export function ScreenHeader({ title, subtitle, action, hasSyncBadge = true, onB
         {isLarge && caption}
         <Text
           role="heading"
-          variant={isLarge ? "pageTitle" : "section"}
+          variant={isLarge ? largeVariant : "section"}
           numberOfLines={isLarge ? 1 : 2}
           adjustsFontSizeToFit={isLarge}
         >

@@ -8,7 +8,7 @@ import {
   getItemState,
   isUnreachedOutcome,
 } from "../../domain/checklists";
-import { RAISED_DEFECT_SEVERITY } from "../../domain/closingEffects";
+import { getEquipmentChanges, RAISED_DEFECT_SEVERITY } from "../../domain/closingEffects";
 import { deriveDefectId } from "../../domain/derivedIds";
 import { sumLabourMinutes } from "../../domain/labour";
 import { listScanCodes } from "../../domain/scanCodes";
@@ -36,7 +36,14 @@ function describeFailure({ inspection, items }, currentAnswers, t) {
   return truncate(description || t("reportDocument.failedInspection"), { length: MAX_NOTE_LENGTH });
 }
 
-function buildSignedInspection(unit, deadlines, t) {
+/** Returns the due date that `unit` has once it is signed, or null if it is out of service. */
+function getNextDue({ equipment, outcome }, { now, timeZone }) {
+  if (equipment.retired_on) return null;
+  const changes = getEquipmentChanges(equipment, { outcome, signedAt: now, timeZone });
+  return changes.next_due ?? equipment.next_due;
+}
+
+function buildSignedInspection(unit, { deadlines, now, timeZone, t }) {
   const { inspection, equipment, items, outcome } = unit;
   const currentAnswers = getCurrentAnswers(unit.answers);
   const isReached = !isUnreachedOutcome(outcome);
@@ -48,6 +55,7 @@ function buildSignedInspection(unit, deadlines, t) {
     ...pick(inspection, ["id", "equipment_id", "checklist_version_id", "note", "is_scanned"]),
     equipment: buildEquipmentLabel(equipment),
     outcome,
+    next_due: getNextDue(unit, { now, timeZone }),
     failure_description: outcome === "failed" ? describeFailure(unit, currentAnswers, t) : null,
     answers: isReached ? answers.map((answer) => pick(answer, ANSWER_FIELDS)) : [],
     fulfilled_deadlines: isReached
@@ -64,7 +72,7 @@ function buildSignedDefect(defect, interventionId) {
   };
 }
 
-/** Lists the defects that signing will raise: failed units with no open defect from this visit. */
+/** Signing raises a defect for each failed unit in service that has no open one from this visit. */
 function listNewDefects(signedInspections, defects, interventionId) {
   const coveredEquipmentIds = new Set(
     defects
@@ -73,7 +81,7 @@ function listNewDefects(signedInspections, defects, interventionId) {
       .map((defect) => defect.equipment_id),
   );
   return signedInspections
-    .filter(({ outcome }) => outcome === "failed")
+    .filter(({ outcome, next_due }) => outcome === "failed" && next_due !== null)
     .filter((inspection) => !coveredEquipmentIds.has(inspection.equipment_id))
     .map((inspection) => ({
       ...pick(inspection, ["equipment_id", "equipment"]),
@@ -101,8 +109,10 @@ function listTechnicianNames({ intervention, units, timeEntries, userNameById })
  * @param {{ now: string, t: Function }} options Running clocks count until `now`.
  */
 export function buildReportContent(visit, { now, t }) {
-  const { intervention, organisation, site, defects, timeEntries } = visit;
-  const inspections = visit.units.map((unit) => buildSignedInspection(unit, visit.deadlines, t));
+  const { intervention, organisation, site, deadlines, defects, timeEntries } = visit;
+  const inspections = visit.units.map((unit) =>
+    buildSignedInspection(unit, { deadlines, now, timeZone: organisation.time_zone, t }),
+  );
   return {
     organisation: pick(organisation, ORGANISATION_FIELDS),
     site: pick(site, ["name", "address"]),

@@ -70,7 +70,6 @@ export const reportStyles = css`
   .signature {
     display: flex;
     flex-wrap: wrap;
-    align-items: flex-end;
     gap: 12px 28px;
   }
   .signature > div {

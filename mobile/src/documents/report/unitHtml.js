@@ -1,4 +1,5 @@
 import { getItemState, isUnreachedOutcome } from "../../domain/checklists";
+import { getFormatter } from "../../utils/formatter";
 import { html } from "../html";
 import { renderBadge, renderText, renderTextList } from "../layout";
 import { formatAnswer, formatRange } from "./answerText";
@@ -35,7 +36,7 @@ function renderAnswerRow(item, answer, context) {
       : renderText(formatAnswer(item, answer, t));
   return html`<tr>
     <td>${renderText(item.label)} ${range && html`<span class="muted">(${range})</span>`}</td>
-    <td>
+    <td class="${state === "unanswered" && "muted"}">
       ${state === "failed" ? html`<span class="failing">× ${value}</span>` : value}
       ${answer?.note && html`<p class="muted">${renderText(answer.note)}</p>`}
     </td>
@@ -59,6 +60,13 @@ function renderFulfilledDeadlines(deadlines, t) {
   </p>`;
 }
 
+function formatNextDue(nextDue, { language, t }) {
+  if (nextDue === null) return t("reportDocument.outOfService");
+  return t("reportDocument.nextDue", {
+    date: getFormatter(language).formatDate(nextDue, "medium"),
+  });
+}
+
 /** Renders one signed inspection as a card that stays on one page if it fits. */
 export function renderUnit(inspection, index, context) {
   const { t } = context;
@@ -72,7 +80,10 @@ export function renderUnit(inspection, index, context) {
           ${inspection.is_scanned && html`· ${t("reportDocument.scanned")}`}
         </p>
       </div>
-      ${renderBadge(OUTCOME_TONES[outcome], t(`outcomes.${outcome}`))}
+      <div class="numeric">
+        ${renderBadge(OUTCOME_TONES[outcome], t(`outcomes.${outcome}`))}
+        <p class="muted">${formatNextDue(inspection.next_due, context)}</p>
+      </div>
     </header>
     ${note && html`<p>${renderText(note)}</p>`}
     ${renderFulfilledDeadlines(inspection.fulfilled_deadlines, t)}

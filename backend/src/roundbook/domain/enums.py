@@ -128,3 +128,13 @@ class EntryStatus(StrEnum):
     ACCEPTED = auto()
     CONFLICT = auto()
     REJECTED = auto()
+
+
+class FileFormat(StrEnum):
+    XLSX = auto()
+    CSV = auto()
+
+
+class DateOrder(StrEnum):
+    DAY_FIRST = auto()
+    MONTH_FIRST = auto()

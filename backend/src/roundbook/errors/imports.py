@@ -107,3 +107,13 @@ class AmbiguousSiteError(ApiError):
 class UnknownChecklistError(ApiError):
     code = "unknown_checklist"
     message_template = "No checklist template is named {value!r}."
+
+
+class CodeOwnedError(ApiError):
+    code = "code_owned"
+    message_template = "Code {value!r} belongs to other equipment: {owner_name}."
+
+
+class MissingIntervalError(ApiError):
+    code = "missing_interval"
+    message_template = "New equipment needs interval_days, or a checklist with a default interval."

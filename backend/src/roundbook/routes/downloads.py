@@ -2,7 +2,7 @@ from io import BytesIO
 
 from flask import Response, send_file
 
-from roundbook.spreadsheets.writer import FileFormat
+from roundbook.domain.enums import FileFormat
 
 MIME_TYPES = {
     FileFormat.CSV: "text/csv",

@@ -7,7 +7,8 @@ from typing import Any, ParamSpec, TypeVar
 from flask import Response, g, request
 
 from roundbook.controllers.sessions import Identity, authenticate_token, renew_token_if_due
-from roundbook.database.models import User
+from roundbook.database.base import db
+from roundbook.database.models import Organisation, User
 from roundbook.domain.enums import ALL_ROLES, Role
 from roundbook.errors.base import ForbiddenError, UnauthenticatedError
 
@@ -27,6 +28,11 @@ def get_current_user() -> User:
     if user is None:
         raise ForbiddenError(role=None)
     return user
+
+
+def get_current_organisation() -> Organisation:
+    org_id = get_current_user().org_id
+    return db.session.get_one(Organisation, (org_id, org_id))
 
 
 def _guard_view(view: Callable[P, R], roles: frozenset[Role] | None) -> Callable[P, R]:

@@ -16,6 +16,9 @@ from pydantic import (
 # PostgreSQL cannot store a NUL character.
 NO_NUL_PATTERN = r"^[^\x00]*$"
 MAX_MINOR_UNITS = 10**12
+MAX_NAME_LENGTH = 200
+MAX_SHORT_TEXT_LENGTH = 500
+MAX_INTERVAL_DAYS = 36_500
 
 
 def normalize_timestamp(value: datetime) -> datetime:
@@ -25,10 +28,15 @@ def normalize_timestamp(value: datetime) -> datetime:
 
 Name = Annotated[
     str,
-    StringConstraints(strip_whitespace=True, min_length=1, max_length=200, pattern=NO_NUL_PATTERN),
+    StringConstraints(
+        strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH, pattern=NO_NUL_PATTERN
+    ),
 ]
 ShortText = Annotated[
-    str, StringConstraints(strip_whitespace=True, max_length=500, pattern=NO_NUL_PATTERN)
+    str,
+    StringConstraints(
+        strip_whitespace=True, max_length=MAX_SHORT_TEXT_LENGTH, pattern=NO_NUL_PATTERN
+    ),
 ]
 LongText = Annotated[str, StringConstraints(max_length=20_000, pattern=NO_NUL_PATTERN)]
 Email = Annotated[EmailStr, Field(max_length=254), AfterValidator(str.lower)]

@@ -3,11 +3,11 @@
 import re
 from collections.abc import Iterable
 from datetime import date, datetime, timedelta
-from enum import StrEnum, auto
 from functools import lru_cache
 
 from dateutil import parser
 
+from roundbook.domain.enums import DateOrder
 from roundbook.errors.imports import AmbiguousDateOrderError, InvalidDateError
 from roundbook.spreadsheets.reader import SourceCell
 
@@ -21,11 +21,6 @@ EXCEL_EPOCH = date(1899, 12, 30)
 MONTH_NAME = re.compile(r"[A-Za-z]{3}")
 YEAR_RANGE = range(1900, 2200)
 MONTHS_PER_YEAR = 12
-
-
-class DateOrder(StrEnum):
-    DAY_FIRST = auto()
-    MONTH_FIRST = auto()
 
 
 def detect_date_order(cells: Iterable[SourceCell]) -> DateOrder | None:

@@ -6,22 +6,18 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
-from enum import StrEnum, auto
 from io import BytesIO, StringIO
 from typing import Any
 
 from xlsxwriter import Workbook
+
+from roundbook.domain.enums import FileFormat
 
 Cell = str | int | float | Decimal | date | None
 
 # Text that a spreadsheet would evaluate. In CSV it gets an apostrophe, which the reader removes.
 FORMULA_PREFIX = re.compile(r"'*\s*[=+\-@]|'*[\t\r]")
 COLUMN_WIDTH = 20
-
-
-class FileFormat(StrEnum):
-    XLSX = auto()
-    CSV = auto()
 
 
 @dataclass(frozen=True)

@@ -38,9 +38,10 @@ def test_csv_is_read_in_any_usual_encoding_and_separator(name, encoding, separat
     assert read_rows(content)[1].cells == [name, "Powder"]
 
 
-def test_unclosed_quote_is_refused():
+@pytest.mark.parametrize("row", [b'"Depot,Hose', b"De\x00pot,Hose"], ids=["unclosed quote", "NUL"])
+def test_damaged_csv_is_refused(row):
     with pytest.raises(errors.UnreadableFileError):
-        read_rows(b'site,type\n"Depot,Hose\nHotel,Hose\n')
+        read_rows(b"site,type\n" + row + b"\nHotel,Hose\n")
 
 
 def test_file_over_the_row_limit_is_refused():

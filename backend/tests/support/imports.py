@@ -15,7 +15,9 @@ def build_xlsx(rows):
 
 def post_import(client, content, kind="equipment", dry_run=False, mapping=None, **options):
     file = BytesIO(content.encode() if isinstance(content, str) else content)
-    form = {"file": (file, "upload"), "mapping": mapping and json.dumps(mapping), **options}
+    form = {"file": (file, "upload"), **options} | (
+        {"mapping": json.dumps(mapping)} if mapping else {}
+    )
     return client.post(f"/imports/{kind}", data=form, query_string={"dry_run": dry_run})
 
 

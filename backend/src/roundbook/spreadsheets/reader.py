@@ -53,6 +53,8 @@ def _read_csv(content: bytes) -> Iterator[list[SourceCell]]:
     if decoded is None:
         raise UnreadableFileError(reason="it is not text in a supported encoding")
     text = str(decoded)
+    if "\x00" in text:
+        raise UnreadableFileError(reason="it contains a NUL character")
     dialect = clevercsv.Sniffer().sniff(text[:DIALECT_SAMPLE_LENGTH], delimiters=",;\t|")
     delimiter = (dialect and dialect.delimiter) or ","
     # Strict, so that an unclosed quote is an error instead of swallowing the rows after it.

@@ -26,7 +26,7 @@ def fold_text(text: str) -> str:
 
 
 def parse_text(cell: SourceCell, *, max_length: int = MAX_SHORT_TEXT_LENGTH) -> str:
-    text = unicodedata.normalize("NFC", str(cell)).replace("\r\n", "\n")
+    text = unicodedata.normalize("NFC", str(cell)).replace("\r\n", "\n").replace("\u00a0", " ")
     if len(text) > max_length or "\x00" in text:
         raise InvalidTextError(max_length=max_length)
     return text

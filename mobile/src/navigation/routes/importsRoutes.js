@@ -1,0 +1,3 @@
+import { ImportScreen } from "../../screens/office/ImportScreen";
+
+export const importsRoutes = { Import: ImportScreen };

@@ -4,6 +4,7 @@ import arAccounts from "./ar/accounts.json";
 import arChecklistTemplates from "./ar/checklistTemplates.json";
 import arCommon from "./ar/common.json";
 import arEquipment from "./ar/equipment.json";
+import arImports from "./ar/imports.json";
 import arInspections from "./ar/inspections.json";
 import arInterventions from "./ar/interventions.json";
 import arNavigation from "./ar/navigation.json";
@@ -18,6 +19,7 @@ import enAccounts from "./en/accounts.json";
 import enChecklistTemplates from "./en/checklistTemplates.json";
 import enCommon from "./en/common.json";
 import enEquipment from "./en/equipment.json";
+import enImports from "./en/imports.json";
 import enInspections from "./en/inspections.json";
 import enInterventions from "./en/interventions.json";
 import enNavigation from "./en/navigation.json";
@@ -37,6 +39,7 @@ export const translations = {
     arChecklistTemplates,
     arCommon,
     arEquipment,
+    arImports,
     arInspections,
     arInterventions,
     arNavigation,
@@ -54,6 +57,7 @@ export const translations = {
     enChecklistTemplates,
     enCommon,
     enEquipment,
+    enImports,
     enInspections,
     enInterventions,
     enNavigation,

@@ -1,4 +1,5 @@
 import { accountsRoutes } from "./accountsRoutes";
+import { importsRoutes } from "./importsRoutes";
 import { interventionRoutes } from "./interventionRoutes";
 import { menuRoutes } from "./menuRoutes";
 import { roundsRoutes } from "./roundsRoutes";
@@ -9,6 +10,7 @@ import { syncRoutes } from "./syncRoutes";
 /** Every screen of a signed-in member, by route name. */
 export const routes = {
   ...accountsRoutes,
+  ...importsRoutes,
   ...interventionRoutes,
   ...menuRoutes,
   ...roundsRoutes,

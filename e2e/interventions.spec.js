@@ -214,3 +214,18 @@ test("a running clock survives a restart", async ({ technician, t }) => {
 
   await expect(page.getByRole("button", { name: "Stop clock" })).toBeVisible();
 });
+
+test("a replacement takes over the checklist of the unit that it replaces", async ({
+  technician,
+}) => {
+  const page = await openAtStop(technician);
+  await openUnit(page);
+
+  await page.getByRole("button", { name: "Replace unit" }).click();
+  await page.getByRole("button", { name: /^(Save|Replace unit)$/ }).click();
+  await page.getByRole("button", { name: "Next unit" }).click();
+
+  await expect(page.getByRole("button", { name: /Out of service/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /EQ-0042.*To do/ })).toBeVisible();
+  await waitForUpToDate(page);
+});

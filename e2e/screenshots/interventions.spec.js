@@ -16,6 +16,7 @@ import {
   openStop,
   openUnit,
 } from "../support/interventions";
+import { createCompletedVisit, openSignature, signAndClose } from "../support/signing";
 
 const LONG_SITE_NAME = "Harbour Hotel and Conference Centre, North Wing and Annexes";
 const UNITS = [
@@ -155,4 +156,20 @@ test("the notes and time of an intervention", async ({
   await goOnline(page);
   await expect(page.getByText(t("notes.conflictMessage"))).toBeVisible();
   await captureScreen(page, "intervention-notes-conflict");
+});
+
+test("a closed intervention", async ({ organisation, admin, openDevice, t }) => {
+  const technician = await organisation.addMember("technician", { name: "Sam Rivera" });
+  const outcomes = ["passed", "failed", "not_accessible"];
+  await createCompletedVisit({ admin, technician }, { outcomes });
+  const page = await openDevice(technician);
+  await openSignature(page, t);
+  await signAndClose(page, t);
+  await press(page, t("common.back"));
+  await expect(page.getByText(t("interventions.finishedHint"))).toBeVisible();
+  await captureScreen(page, "intervention-closed");
+
+  await openUnit(page, "22-88101");
+  await expect(page.getByText("Valve leaks")).toBeVisible();
+  await captureScreen(page, "inspection-closed");
 });

@@ -4,9 +4,13 @@ import { createUseStyles } from "../../styles";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+// More tabs than this share the width, so that the last one is not hidden on a phone.
+const MAX_PADDED_TAB_COUNT = 4;
+
 /** Tabs within a screen. `tabs` is a list of `{ value, label }`. */
 export function TabStrip({ tabs, value, onChange }) {
   const styles = useStyles();
+  const isDense = tabs.length > MAX_PADDED_TAB_COUNT;
   return (
     <ScrollView
       horizontal
@@ -14,7 +18,7 @@ export function TabStrip({ tabs, value, onChange }) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isDense && styles.denseContent]}
     >
       {tabs.map((tab) => {
         const isSelected = tab.value === value;
@@ -25,7 +29,7 @@ export function TabStrip({ tabs, value, onChange }) {
             accessibilityLabel={tab.label}
             aria-selected={isSelected}
             onPress={() => onChange(tab.value)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
+            style={[styles.tab, isDense && styles.denseTab, isSelected && styles.selectedTab]}
           >
             <Text
               variant="chip"
@@ -49,6 +53,13 @@ const useStyles = createUseStyles(({ colors, radii, sizes, spacing, typography }
     justifyContent: "center",
     paddingHorizontal: 14,
     borderRadius: radii.tile,
+  },
+  denseContent: { flexGrow: 1, gap: 0 },
+  denseTab: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    alignItems: "center",
+    paddingHorizontal: spacing.sm,
   },
   selectedTab: { backgroundColor: colors.brand },
   label: { fontSize: typography.caption.fontSize },

@@ -1,4 +1,11 @@
-import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  screen,
+  waitFor,
+  within,
+} from "@testing-library/react-native";
 import * as ImagePicker from "expo-image-picker";
 
 import {
@@ -9,7 +16,8 @@ import {
   INTERVENTION_ID,
 } from "../../../../dev/testing/interventionRows";
 import { renderScreen } from "../../../../dev/testing/renderScreen";
-import { listOutboxEntries, seedRows } from "../../../../dev/testing/testStore";
+import { settleEntries } from "../../../../dev/testing/settleEntries";
+import { createTestStore, listOutboxEntries, seedRows } from "../../../../dev/testing/testStore";
 import { InspectionScreen } from "./InspectionScreen";
 import { InterventionScreen } from "./InterventionScreen";
 import * as answerText from "./inspection/useAnswerText";
@@ -31,7 +39,9 @@ function renderInspection(rows) {
   });
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+async function pressButton(name) {
+  await fireEventAsync.press(await screen.findByRole("button", { name }));
+}
 
 async function expectPayloads(store, expectedPayloads) {
   await waitFor(async () =>
@@ -59,6 +69,22 @@ test("Sign & close opens the signature when nothing blocks it", async () => {
     expect(requestedRoutes).toEqual([
       { name: "Signature", params: { interventionId: INTERVENTION_ID } },
     ]),
+  );
+});
+
+test("Sign & close asks to settle a notes conflict first", async () => {
+  const store = await createTestStore({ rows: buildInterventionRows({ inspections: [] }) });
+  await store.enqueueUpdate("interventions", INTERVENTION_ID, { notes: "Gate 4" });
+  await settleEntries(store, { status: "conflict", error: { code: "notes_conflict" } });
+  const { requestedRoutes } = await renderScreen(InterventionScreen, {
+    store,
+    params: { interventionId: INTERVENTION_ID },
+  });
+
+  await pressButton("Sign & close");
+
+  await waitFor(() =>
+    expect(requestedRoutes).toMatchObject([{ name: "Intervention", params: { tab: "notes" } }]),
   );
 });
 

@@ -10,6 +10,7 @@ import {
   StatusChip,
   Text,
 } from "../../../components/common";
+import { SheetMenu } from "../../../components/common/SheetMenu";
 import { AttachmentImage } from "../../../components/media/AttachmentImage";
 import { getItemState } from "../../../domain/checklists";
 import { useAction } from "../../../hooks/useAction";
@@ -53,19 +54,19 @@ export function ItemSheet({
   const target = { inspectionId, itemKey: item.key };
   const state = getItemState(item, answers.at(-1));
 
-  const menuRows = [
-    onAddNote && { icon: "create-outline", title: t("inspections.addNote"), run: onAddNote },
+  const actions = [
+    onAddNote && { icon: "create-outline", title: t("inspections.addNote"), onPress: onAddNote },
     state !== "not_applicable" && {
       icon: "remove-circle-outline",
       title: t("inspections.notApplicable"),
-      run: () => setNotApplicable.run(target),
+      onPress: () => setNotApplicable.run(target),
     },
     state !== "unanswered" && {
       icon: "arrow-undo-outline",
       title: t("inspections.clearAnswer"),
-      run: () => setValue.run({ ...target, value: null }),
+      onPress: () => setValue.run({ ...target, value: null }),
     },
-  ].filter(Boolean);
+  ];
 
   function getChipLabel(answer) {
     if (signedAnswers?.some(({ id }) => id === answer.id)) return t("inspections.inReport");
@@ -74,21 +75,7 @@ export function ItemSheet({
 
   return (
     <Sheet isVisible title={item.label} onClose={onClose}>
-      {isEditable && (
-        <RowCard>
-          {menuRows.map(({ icon, title, run }) => (
-            <ListRow
-              key={title}
-              icon={icon}
-              title={title}
-              onPress={() => {
-                onClose();
-                run();
-              }}
-            />
-          ))}
-        </RowCard>
-      )}
+      {isEditable && <SheetMenu actions={actions} onClose={onClose} />}
       {answers.length > 0 && (
         <>
           <SectionHeader variant="eyebrow" title={t("inspections.history")} />

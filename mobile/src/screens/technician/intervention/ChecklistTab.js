@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import groupBy from "lodash/groupBy";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -61,16 +61,18 @@ function UnitList({ units, intervention, isEditable, collaborators, onAddEquipme
   const report = useClosingReport(intervention.id);
   const [filter, setFilter] = useState(NO_FILTER);
   const signedIds = report?.content && new Set(report.content.inspections.map(({ id }) => id));
+  const isFinished = !isUnfinished(intervention);
+  const activeCollaborators = isFinished ? [] : collaborators;
   const hasUnits = units.length > 0;
 
   const header = (
     <>
-      {isUnfinished(intervention) ? (
-        <ProgressCard units={units} collaborators={collaborators} />
-      ) : (
+      {isFinished ? (
         <FinishedCard intervention={intervention} report={report} />
+      ) : (
+        <ProgressCard units={units} collaborators={collaborators} />
       )}
-      {isUnfinished(intervention) && !isEditable && (
+      {!isFinished && !isEditable && (
         <Banner tone="neutral" icon="eye-outline" message={t("interventions.viewOnly")} />
       )}
       <RelatedRecords intervention={intervention} />
@@ -85,6 +87,7 @@ function UnitList({ units, intervention, isEditable, collaborators, onAddEquipme
         <UnitFilters
           units={units}
           filterName={filter.filterName}
+          isFinished={isFinished}
           onChange={(filterName) => setFilter({ ...filter, filterName })}
         />
       )}
@@ -118,8 +121,9 @@ function UnitList({ units, intervention, isEditable, collaborators, onAddEquipme
         <UnitRow
           unit={unit}
           collaboratorName={
-            collaborators.find(({ inspectionId }) => inspectionId === unit.id)?.name
+            activeCollaborators.find(({ inspectionId }) => inspectionId === unit.id)?.name
           }
+          isFinished={isFinished}
           isUnsigned={Boolean(signedIds) && !signedIds.has(unit.id)}
         />
       )}
@@ -131,7 +135,8 @@ export function ChecklistTab(props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: interventionId, site_id: siteId } = props.intervention;
-  const unitsQuery = useUnits(interventionId);
+  // Paused under an open unit, so that the cost of an answer does not grow with the unit count.
+  const unitsQuery = useUnits(interventionId, { enabled: useIsFocused() });
   const open = useAction(openInspection);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 

@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { cancelIntervention, setInterventionBillable } from "../../../actions/interventions";
-import { Card, ListRow, RowCard, Sheet, useConfirm } from "../../../components/common";
+import { Card, Sheet, useConfirm } from "../../../components/common";
+import { SheetMenu } from "../../../components/common/SheetMenu";
 import { SwitchField } from "../../../components/forms";
 import { isAdmin } from "../../../domain/roles";
 import { useAction } from "../../../hooks/useAction";
@@ -28,41 +29,30 @@ export function InterventionMenu({ intervention, isEditable, onAddEquipment, onC
     if (isConfirmed) await cancel.run(intervention);
   }
 
-  const menuRows = [
-    isEditable && { icon: "add", title: t("interventions.addEquipment"), run: onAddEquipment },
+  const actions = [
+    isEditable && { icon: "add", title: t("interventions.addEquipment"), onPress: onAddEquipment },
     isEditable && {
       icon: "cube-outline",
       title: t("interventions.createEquipment"),
-      run: () => navigation.navigate("EquipmentForm", { siteId, interventionId }),
+      onPress: () => navigation.navigate("EquipmentForm", { siteId, interventionId }),
     },
     {
       icon: "business-outline",
       title: t("interventions.siteDetails"),
-      run: () => navigation.navigate("SiteDetail", { siteId }),
+      onPress: () => navigation.navigate("SiteDetail", { siteId }),
     },
     isEditable &&
       isAdmin(role) && {
         icon: "close-circle-outline",
         tone: "error",
         title: t("interventions.cancel"),
-        run: confirmCancellation,
+        onPress: confirmCancellation,
       },
-  ].filter(Boolean);
+  ];
 
   return (
     <Sheet isVisible title={t("interventions.title")} onClose={onClose}>
-      <RowCard>
-        {menuRows.map(({ run, ...rowProps }) => (
-          <ListRow
-            key={rowProps.title}
-            {...rowProps}
-            onPress={() => {
-              onClose();
-              run();
-            }}
-          />
-        ))}
-      </RowCard>
+      <SheetMenu actions={actions} onClose={onClose} />
       {isEditable && (
         <Card>
           <SwitchField

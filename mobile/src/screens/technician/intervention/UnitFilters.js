@@ -1,3 +1,4 @@
+import omit from "lodash/omit";
 import { useTranslation } from "react-i18next";
 
 import { FilterChip, FilterChipRow } from "../../../components/common";
@@ -6,11 +7,12 @@ import { UNIT_FILTERS } from "../../../domain/inspections";
 const FILTER_TONES = { toDo: "brand", defects: "error", done: "success" };
 
 /** Pressing the selected filter clears it. */
-export function UnitFilters({ units, filterName, onChange }) {
+export function UnitFilters({ units, filterName, isFinished, onChange }) {
   const { t } = useTranslation();
+  const filters = isFinished ? omit(UNIT_FILTERS, "toDo") : UNIT_FILTERS;
   return (
     <FilterChipRow>
-      {Object.entries(UNIT_FILTERS).map(([name, matchesFilter]) => (
+      {Object.entries(filters).map(([name, matchesFilter]) => (
         <FilterChip
           key={name}
           label={`${t(`interventions.filters.${name}`)} ${units.filter(matchesFilter).length}`}

@@ -10,9 +10,10 @@ import { OUTCOME_APPEARANCES } from "./appearances";
 
 const NOTE_BLOCKER_REASONS = ["out_of_range", "note_missing"];
 
-function getChipProps(t, unit, isUnsigned) {
+function getChipProps(t, unit, { isFinished, isUnsigned }) {
   if (unit.isWithdrawn) return { tone: "neutral", label: t("interventions.withdrawn") };
   if (isUnsigned) return { tone: "warning", label: t("interventions.notInReport") };
+  if (isFinished && !unit.outcome) return { tone: "neutral", label: t("inspections.notChecked") };
   if (
     isUnitToDo(unit) &&
     unit.blockers.every(({ reason }) => NOTE_BLOCKER_REASONS.includes(reason))
@@ -28,7 +29,7 @@ function getChipProps(t, unit, isUnsigned) {
     : { tone: "neutral", label: t("interventions.filters.toDo") };
 }
 
-export const UnitRow = memo(function UnitRow({ unit, collaboratorName, isUnsigned }) {
+export const UnitRow = memo(function UnitRow({ unit, collaboratorName, isFinished, isUnsigned }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { equipment, outcome, answeredCount, itemCount } = unit;
@@ -48,7 +49,7 @@ export const UnitRow = memo(function UnitRow({ unit, collaboratorName, isUnsigne
         collaboratorName && isUnitToDo(unit) ? (
           <Avatar name={collaboratorName} />
         ) : (
-          <StatusChip {...getChipProps(t, unit, isUnsigned)} />
+          <StatusChip {...getChipProps(t, unit, { isFinished, isUnsigned })} />
         )
       }
       onPress={() => navigation.navigate("Inspection", { inspectionId: unit.id })}

@@ -1,4 +1,4 @@
-"""Append-only answers. Most pushed entries are answers, so this module runs no query."""
+"""Append-only answers. Most pushed entries are answers, so this module uses only cached lookups."""
 
 from datetime import timedelta
 from typing import Any

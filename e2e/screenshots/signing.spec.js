@@ -3,9 +3,11 @@ import { writeFileSync } from "node:fs";
 import { captureScreen, createUniqueEmail, expect, readOpenPdf, test } from "../support";
 import {
   createCompletedVisit,
+  createJpeg,
   drawSignature,
   getVisibleButton,
   openSignature,
+  setLetterhead,
   signAndClose,
 } from "../support/signing";
 
@@ -17,7 +19,7 @@ async function captureWithText(page, text, name) {
   await captureScreen(page, `signing-${name}`);
 }
 
-test("signing and reports", async ({ admin, technician, openDevice, t, hasLongText }) => {
+test("signing and reports", async ({ admin, technician, openDevice, browser, t, hasLongText }) => {
   const site = {
     name: hasLongText ? LONG_SITE_NAME : "Harbour Hotel",
     contact_name: "Robin Example",
@@ -27,6 +29,10 @@ test("signing and reports", async ({ admin, technician, openDevice, t, hasLongTe
   await office.getByRole("tab", { name: t("navigation.reports") }).click();
   await captureWithText(office, t("reports.emptyTitle"), "reports-empty");
 
+  await setLetterhead(
+    admin,
+    await createJpeg(browser, { text: "NFS", hue: 8, width: 300, height: 120 }),
+  );
   await createCompletedVisit({ admin, technician }, { outcomes: OUTCOMES, site });
   const page = await openDevice(technician);
   await openSignature(page, t);

@@ -36,6 +36,33 @@ function buildPhotoMetadata(content) {
   };
 }
 
+async function uploadPhoto(member, { id, sha256 }, content) {
+  const form = new FormData();
+  form.set("id", id);
+  form.set("sha256", sha256);
+  form.set("file", new Blob([content]));
+  await member.api.post("/attachments", form);
+}
+
+/** Gives the organisation an address, a tax id and the JPEG logoContent as its logo. */
+export async function setLetterhead(admin, logoContent) {
+  const logo = buildPhotoMetadata(logoContent);
+  const payload = { logo, address: "5 Foundry Lane\nNorthgate", tax_id: "IT 01234567890" };
+  const row_id = admin.session.organisation.id;
+  await pushEntries(admin, [{ table: "organisations", op: "update", row_id, payload }]);
+  await uploadPhoto(admin, logo, logoContent);
+}
+
+/** Returns a JPEG of one colour with text on it. */
+export async function createJpeg(browser, { text, hue, width, height }) {
+  const page = await browser.newPage({ viewport: { width, height } });
+  await page.setContent(`<body style="display: grid; place-items: center; height: 100vh; margin: 0;
+    background: hsl(${hue} 55% 45%); color: white; font: bold 50vh sans-serif">${text}</body>`);
+  const content = await page.screenshot({ type: "jpeg" });
+  await page.close();
+  return content;
+}
+
 function buildInspectionUpdate(outcome, photo) {
   if (outcome === "not_accessible") return { outcome, note: "Room locked" };
   const pressure = outcome === "failed" ? { value: 11.2, note: "Valve leaks" } : { value: 14.1 };
@@ -103,13 +130,7 @@ export async function createCompletedVisit({ admin, technician }, options = {}) 
       payload: { intervention_id: interventionId, started_at, stopped_at: new Date(now) },
     },
   ]);
-  for (const [index, { id, sha256 }] of photoRows.entries()) {
-    const form = new FormData();
-    form.set("id", id);
-    form.set("sha256", sha256);
-    form.set("file", new Blob([photos[index]]));
-    await technician.api.post("/attachments", form);
-  }
+  await Promise.all(photoRows.map((row, index) => uploadPhoto(technician, row, photos[index])));
   return { site, equipment, interventionId };
 }
 

@@ -31,6 +31,7 @@ export function ScreenHeader({ title, subtitle, action, hasSyncBadge = true, onB
   const isBadgeVisible = !useContext(DetailPaneContext) && hasSyncBadge;
   const isLarge = useIsRootScreen() && !onBack;
   const largeVariant = title?.length > MAX_PAGE_TITLE_LENGTH ? "title" : "pageTitle";
+  const variant = isLarge ? largeVariant : "section";
   const caption = Boolean(subtitle) && (
     <Text variant="caption" numberOfLines={1}>
       {subtitle}
@@ -50,8 +51,8 @@ export function ScreenHeader({ title, subtitle, action, hasSyncBadge = true, onB
         {isLarge && caption}
         <Text
           role="heading"
-          variant={isLarge ? largeVariant : "section"}
-          numberOfLines={isLarge ? 1 : 2}
+          variant={variant}
+          numberOfLines={variant === "pageTitle" ? 1 : 2}
           adjustsFontSizeToFit={isLarge}
         >
           {title}

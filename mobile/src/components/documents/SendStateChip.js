@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { StatusChip } from "../common";
 
-export const SEND_STATE_STYLES = {
+const SEND_STATE_STYLES = {
   unsent: { tone: "neutral", icon: "mail-outline" },
   queued: { tone: "warning", icon: "time-outline" },
   sent: { tone: "success", icon: "checkmark" },

@@ -148,7 +148,9 @@ function renderSignature(context) {
       ${caption}
     </div>
   </div>`;
-  return html`<div class="unbroken">${renderSection(t("reportDocument.signature"), body)}</div>`;
+  return html`<div class="signature-block unbroken">
+    ${renderSection(t("reportDocument.signature"), body)}
+  </div>`;
 }
 
 const SECTION_RENDERERS = [

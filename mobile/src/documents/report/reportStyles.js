@@ -67,6 +67,9 @@ export const reportStyles = css`
     color: var(--muted);
     font-style: italic;
   }
+  .signature-block {
+    break-before: avoid;
+  }
   .signature {
     display: flex;
     flex-wrap: wrap;

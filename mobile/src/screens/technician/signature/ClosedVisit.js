@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { Button, EmptyState, ListRow, RowCard, Screen } from "../../../components/common";
+import { Button, EmptyState, ListRow, Row, RowCard, Screen } from "../../../components/common";
 import { IssuedInvoiceRow } from "../../../components/documents/IssuedInvoiceRow";
 import { SendStateChip } from "../../../components/documents/SendStateChip";
 import { findNextStop } from "../../../domain/stops";
@@ -42,9 +42,12 @@ function DocumentRows({ report }) {
         icon="document-text"
         title={t("reports.report")}
         subtitle={delivery && formatList(delivery.recipients)}
-        trailing={delivery && <SendStateChip sendState={delivery.send_state} />}
         onPress={() => navigation.navigate("ReportDetail", { reportId: report.id })}
-      />
+      >
+        <Row>
+          <SendStateChip sendState={delivery?.send_state ?? "unsent"} />
+        </Row>
+      </ListRow>
       {invoice && <IssuedInvoiceRow invoice={invoice} />}
     </RowCard>
   );

@@ -5,6 +5,7 @@ import pytest
 
 from roundbook.controllers import deliveries
 from roundbook.controllers.delivery_attempts import start_attempt
+from roundbook.database.base import db
 from roundbook.database.models import Collection, CreditNote, Delivery, Report
 from roundbook.domain.deliveries import MAX_ATTEMPT_COUNT
 from tests.support.client import build_entry
@@ -102,6 +103,19 @@ def test_task_that_is_enqueued_twice_sends_once(visit, task_runner, mailbox):
     run_scheduler(task_runner)
 
     assert len(mailbox.messages) == 1
+
+
+def test_no_transaction_is_open_during_smtp(visit, task_runner, monkeypatch):
+    transaction_states = []
+    monkeypatch.setattr(
+        "roundbook.tasks.deliveries.send_mail",
+        lambda **_: transaction_states.append(db.session().in_transaction()),
+    )
+    queue_report(visit)
+
+    task_runner.run_queued_tasks()
+
+    assert transaction_states == [False]
 
 
 def test_scheduler_repairs_a_lost_task(visit, task_runner, mailbox):

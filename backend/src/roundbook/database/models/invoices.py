@@ -27,6 +27,7 @@ class Invoice(SyncedRow):
         build_reference("site_id", "sites"),
         UniqueConstraint("number", "org_id"),
         Index(None, "issue_date", "org_id"),
+        Index(None, "created_at", "org_id"),
         CheckConstraint("collected_minor BETWEEN 0 AND total_minor", name="collected_within_total"),
     )
 

@@ -1319,6 +1319,9 @@ def upgrade() -> None:
         sa.UniqueConstraint("number", "org_id", name=op.f("uq_invoices_number_org_id")),
     )
     op.create_index(
+        op.f("ix_invoices_created_at_org_id"), "invoices", ["created_at", "org_id"], unique=False
+    )
+    op.create_index(
         "ix_invoices_feed",
         "invoices",
         ["org_id", "seq"],

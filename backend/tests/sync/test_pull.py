@@ -56,7 +56,7 @@ def test_pages_carry_every_row_once_in_seq_order(app, organisation, admin_client
 
     seqs = [change["seq"] for change in admin_client.pull_changes()]
 
-    assert seqs == list(range(1, context.last_seq + 1))
+    assert seqs == list(range(1, context.unit_of_work.last_seq + 1))
 
 
 def test_deleted_row_arrives_with_a_null_payload(app, organisation, admin_client):

@@ -108,7 +108,7 @@ def test_unpaired_surrogate_rejects_only_its_entry(admin_client):
 def test_crashing_entry_leaves_no_partial_write(organisation, admin_client, replace_system_handler):
     def write_and_crash(context, _row_id, _payload):
         context.add(Site(id=uuid4(), name="Partial"))
-        db.session.flush()
+        context.unit_of_work.flush()
         raise ZeroDivisionError
 
     entries = [replace_system_handler(write_and_crash), build_site_entry("Whole")]

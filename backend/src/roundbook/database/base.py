@@ -4,12 +4,14 @@ import enum
 from collections.abc import Iterable
 from datetime import datetime
 from decimal import Decimal
+from functools import cache
 from typing import Annotated, Any, ClassVar, Self
 from uuid import UUID
 
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import (
     BigInteger,
+    ColumnDefault,
     ColumnElement,
     DateTime,
     Enum,
@@ -64,6 +66,17 @@ class Base(DeclarativeBase):
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 
 
+@cache
+def get_column_names(table_name: str) -> frozenset[str]:
+    return frozenset(Base.metadata.tables[table_name].c.keys())
+
+
+@cache
+def _get_column_defaults(table_name: str) -> dict[str, ColumnDefault]:
+    columns = Base.metadata.tables[table_name].c
+    return {c.name: c.default for c in columns if isinstance(c.default, ColumnDefault)}
+
+
 class SyncedRow(Base):
     """A row that devices replicate. `seq` is its position in the organisation's change feed."""
 
@@ -72,6 +85,17 @@ class SyncedRow(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-3)
     org_id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-2)
     seq: Mapped[int] = mapped_column(BigInteger, sort_order=-1)
+
+    def __init__(self, **values: Any) -> None:
+        """Set every column now, defaults included: later entries of a push read it unflushed."""
+        column_names = get_column_names(self.__tablename__)
+        if unknown_names := values.keys() - column_names:
+            raise TypeError(f"Table {self.__tablename__} has no columns {unknown_names}.")
+        # A new row needs no change tracking, so the instrumented setters are bypassed.
+        vars(self).update(dict.fromkeys(column_names), **values)
+        for name, default in _get_column_defaults(self.__tablename__).items():
+            if values.get(name) is None:
+                vars(self)[name] = default.arg(None) if default.is_callable else default.arg
 
     @classmethod
     def select_in_organisation(cls, org_id: UUID) -> Select[Self]:

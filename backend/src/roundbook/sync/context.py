@@ -1,15 +1,13 @@
 """The one write path: lock the organisation, change rows, commit once, then publish."""
 
-from collections import defaultdict
 from collections.abc import Callable, Collection, Iterable, Iterator
 from contextlib import contextmanager
 from datetime import UTC, datetime
-from functools import cache, partial
+from functools import partial
 from typing import Any, TypeVar, cast
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnDefault, ColumnElement, event, select, text
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement, select, text
 
 from roundbook.database.base import SyncedRow, db, is_in_ids
 from roundbook.database.models import Organisation, SyncCounter, Tombstone, User
@@ -19,6 +17,7 @@ from roundbook.schemas.common import normalize_timestamp
 from roundbook.sync.changes import RowChange, read_changes_by_id
 from roundbook.sync.publisher import publish_changes, publish_event
 from roundbook.sync.tables import SYNCED_TABLES, Reach
+from roundbook.sync.unit_of_work import SESSION_KEY, UnitOfWork
 
 RowT = TypeVar("RowT", bound=SyncedRow)
 
@@ -28,12 +27,6 @@ MAX_PUBLISHED_CHANGE_COUNT = 1000
 
 def get_current_time() -> datetime:
     return normalize_timestamp(datetime.now(UTC))
-
-
-@cache
-def _get_column_defaults(table_name: str) -> dict[str, ColumnDefault]:
-    columns = db.metadata.tables[table_name].c
-    return {c.name: c.default for c in columns if isinstance(c.default, ColumnDefault)}
 
 
 class WriteContext:
@@ -46,14 +39,14 @@ class WriteContext:
         self.org_id = counter.org_id
         self.epoch = counter.epoch
         self.now = get_current_time()
-        # Ids by table name of the changed and the included rows.
-        self.row_ids: dict[str, set[UUID]] = defaultdict(set)
+        self.unit_of_work = UnitOfWork(counter.seq)
+        self.row_ids = self.unit_of_work.row_ids
         # The current state of `row_ids`, filled at commit unless the write is bulk.
         self.changes: list[RowChange] = []
         self.callbacks: list[Callable[[], object]] = []
-        self.last_seq = counter.seq
         self._user_id = user_id
-        self._rows: dict[tuple[type[SyncedRow], UUID], SyncedRow | None] = {}
+        # Keyed by the id's integer, which hashes several times faster than a UUID.
+        self._rows: dict[tuple[type[SyncedRow], int], SyncedRow | None] = {}
 
     @property
     def user(self) -> User:
@@ -74,7 +67,7 @@ class WriteContext:
 
     def preload(self, model: type[SyncedRow], row_ids: Iterable[UUID]) -> None:
         """Cache the rows, or their absence, with one query."""
-        missing_ids = {row_id for row_id in row_ids if (model, row_id) not in self._rows}
+        missing_ids = {row_id for row_id in row_ids if (model, row_id.int) not in self._rows}
         if not missing_ids:
             return
         statement = select(model).where(
@@ -82,13 +75,15 @@ class WriteContext:
         )
         with db.session.no_autoflush:
             rows = {row.id: row for row in db.session.scalars(statement)}
-        self._rows.update({(model, row_id): rows.get(row_id) for row_id in missing_ids})
+        self._rows.update({(model, row_id.int): rows.get(row_id) for row_id in missing_ids})
 
     def find(self, model: type[RowT], row_id: UUID) -> RowT | None:
         """Return a row of this organisation. Cached, so repeating it costs no query."""
-        if (model, row_id) not in self._rows:
+        try:
+            return cast("RowT | None", self._rows[model, row_id.int])
+        except KeyError:
             self.preload(model, [row_id])
-        return cast(RowT | None, self._rows[model, row_id])
+            return self.find(model, row_id)
 
     def get(self, model: type[RowT], row_id: UUID) -> RowT:
         row = self.find(model, row_id)
@@ -100,17 +95,13 @@ class WriteContext:
         """Flush, then return this organisation's rows that match an indexed condition."""
         statement = select(model).where(model.org_id == self.org_id, *conditions)
         rows = list(db.session.scalars(statement))
-        self._rows.update({(model, row.id): row for row in rows})
+        self._rows.update({(model, row.id.int): row for row in rows})
         return rows
 
     def add(self, row: RowT) -> RowT:
-        """Insert `row`. Column defaults are set now, since later entries read it unflushed."""
         row.org_id = self.org_id
-        for name, default in _get_column_defaults(row.__tablename__).items():
-            if getattr(row, name) is None:
-                setattr(row, name, default.arg(None) if default.is_callable else default.arg)
-        self._rows[type(row), row.id] = row
-        db.session.add(row)
+        self._rows[type(row), row.id.int] = row
+        self.unit_of_work.new_rows.append(row)
         return row
 
     def update(self, row: SyncedRow, values: dict[str, Any]) -> None:
@@ -118,18 +109,18 @@ class WriteContext:
             setattr(row, name, value)
 
     def delete(self, row: SyncedRow) -> None:
-        db.session.flush()
+        self.unit_of_work.flush()
         is_detail = SYNCED_TABLES[row.__tablename__].reach is Reach.INTERVENTION
         db.session.add(
             Tombstone(
                 org_id=self.org_id,
-                seq=self.allocate_seq(row),
+                seq=self.unit_of_work.allocate_seq(row),
                 table_name=row.__tablename__,
                 row_id=row.id,
                 intervention_id=getattr(row, "intervention_id", None) if is_detail else None,
             )
         )
-        self._rows[type(row), row.id] = None
+        self._rows[type(row), row.id.int] = None
         db.session.delete(row)
         db.session.flush()
 
@@ -141,36 +132,23 @@ class WriteContext:
     def after_commit(self, callback: Callable[..., object], *args: object) -> None:
         self.callbacks.append(partial(callback, *args))
 
-    def allocate_seq(self, row: SyncedRow) -> int:
-        self.row_ids[row.__tablename__].add(row.id)
-        self.last_seq += 1
-        return self.last_seq
-
     @contextmanager
     def open_savepoint(self) -> Iterator[None]:
         """Check every constraint at the end of the block, and undo the block on an error."""
+        self.unit_of_work.flush()
         callback_count = len(self.callbacks)
         try:
             with db.session.begin_nested():
                 yield
-                db.session.flush()
+                self.unit_of_work.flush()
                 db.session.execute(text("SET CONSTRAINTS ALL IMMEDIATE"))
                 db.session.execute(text("SET CONSTRAINTS ALL DEFERRED"))
         except Exception:
+            self.unit_of_work.new_rows.clear()
+            db.session.expunge_all()
             self._rows.clear()
             del self.callbacks[callback_count:]
             raise
-
-
-@event.listens_for(db.session, "before_flush")
-def _assign_seqs(session: Session, *_: object) -> None:
-    modified_rows = [row for row in session.dirty if session.is_modified(row)]
-    for row in (*session.new, *modified_rows):
-        if isinstance(row, SyncedRow):
-            context: WriteContext | None = session.info.get("write_context")
-            if context is None or context.org_id != row.org_id:
-                raise RuntimeError(f"A row of {row.__tablename__} changed outside open_write.")
-            row.seq = context.allocate_seq(row)
 
 
 def create_sync_counter(org_id: UUID) -> None:
@@ -193,12 +171,14 @@ def open_write(
         session.expire_all()
         counter = session.get_one(SyncCounter, org_id, with_for_update=True)
         first_seq = counter.seq
-        context = session.info["write_context"] = WriteContext(counter, user_id)
+        context = WriteContext(counter, user_id)
+        unit_of_work = session.info[SESSION_KEY] = context.unit_of_work
         if user_id is not None and not context.user.active:
             raise UnauthenticatedError()
         yield context
-        session.flush()
-        counter.seq = context.last_seq
+        unit_of_work.flush(is_final=True)
+        session.add(counter)
+        counter.seq = unit_of_work.last_seq
         if not is_bulk:
             context.changes = read_changes_by_id(org_id, context.row_ids)
         session.commit()
@@ -206,11 +186,11 @@ def open_write(
         session.rollback()
         raise
     finally:
-        session.info.pop("write_context", None)
+        session.info.pop(SESSION_KEY, None)
 
     for callback in context.callbacks:
         callback()
-    if is_bulk or context.last_seq - first_seq > MAX_PUBLISHED_CHANGE_COUNT:
+    if is_bulk or unit_of_work.last_seq - first_seq > MAX_PUBLISHED_CHANGE_COUNT:
         publish_event(org_id, "sync:pull", {})
     else:
         publish_changes(org_id, (change for change in context.changes if change.seq > first_seq))

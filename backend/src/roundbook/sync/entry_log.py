@@ -5,9 +5,10 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import insert, select
+from sqlalchemy import select
 
 from roundbook.database.base import JsonObject, db, is_in_ids
+from roundbook.database.bulk_insert import insert_rows
 from roundbook.database.models import EntryRecord, PushRecord
 from roundbook.domain.enums import EntryStatus
 from roundbook.errors.base import ApiError
@@ -75,8 +76,10 @@ class EntryLog:
     def save_results(self) -> None:
         if not self._new_records:
             return
-        db.session.flush()
-        row_ids = {table: list(map(str, ids)) for table, ids in self._context.row_ids.items()}
+        self._context.unit_of_work.flush(is_final=True)
+        row_ids = {
+            table: [row_id.hex for row_id in ids] for table, ids in self._context.row_ids.items()
+        }
         db.session.add(
             PushRecord(
                 id=self._push_id,
@@ -86,4 +89,4 @@ class EntryLog:
                 row_ids=row_ids,
             )
         )
-        db.session.connection().execute(insert(EntryRecord), self._new_records)
+        insert_rows(db.session.connection(), EntryRecord.__tablename__, self._new_records)

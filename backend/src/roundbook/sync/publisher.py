@@ -31,6 +31,7 @@ def init_publisher(app: Flask, settings: Settings) -> None:
         str(settings.redis_url),
         channel=settings.redis_prefix + EVENT_CHANNEL,
         write_only=True,
+        json=orjson,
         logger=logger,
         redis_options=REDIS_OPTIONS,
     )
@@ -64,7 +65,7 @@ def publish_changes(org_id: UUID, changes: Iterable[RowChange]) -> None:
                 rooms_by_message[message].append(get_room(org_id, role, intervention_id))
 
     for message, rooms in rooms_by_message.items():
-        _emit_event("change", orjson.loads(message), rooms)
+        _emit_event("change", orjson.Fragment(message), rooms)
 
 
 def request_socket_revalidation() -> None:

@@ -1,11 +1,13 @@
 """Append-only answers. Most pushed entries are answers, so this module uses only cached lookups."""
 
+from collections.abc import Iterator
 from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
 from roundbook.controllers.attachments import add_attachment
 from roundbook.controllers.intervention_access import get_editable_intervention
+from roundbook.database.base import SyncedRow
 from roundbook.database.models import Attachment, ChecklistAnswer, ChecklistVersion, Inspection
 from roundbook.domain.checklists import Item, matches_item_type
 from roundbook.domain.enums import OPERATIONS_ROLES, AttachmentKind, Operation
@@ -114,6 +116,13 @@ def create_answer(context: WriteContext, row_id: UUID, payload: ChecklistAnswerC
     add_answer(context, row_id, inspection, payload)
 
 
+def list_answer_preloads(payload: ChecklistAnswerCreate) -> Iterator[tuple[type[SyncedRow], UUID]]:
+    if payload.replaced_answer_id:
+        yield ChecklistAnswer, payload.replaced_answer_id
+    if payload.photo:
+        yield Attachment, payload.photo.id
+
+
 ENTRY_HANDLERS = (
     EntryHandler(
         ChecklistAnswer,
@@ -122,5 +131,6 @@ ENTRY_HANDLERS = (
         create_answer,
         OPERATIONS_ROLES,
         is_field_work=True,
+        list_preloads=list_answer_preloads,
     ),
 )

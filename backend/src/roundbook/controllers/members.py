@@ -26,7 +26,7 @@ def add_member(
     """The unique index keeps an address in one organisation; the lock covers only this one."""
     context.add(User(id=uuid4(), email=email, name=name, role=role, language=language))
     try:
-        db.session.flush()
+        context.unit_of_work.flush()
     except IntegrityError as error:
         if isinstance(error.orig, UniqueViolation):
             raise AlreadyInOrganisationError() from None

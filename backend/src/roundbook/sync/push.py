@@ -12,7 +12,7 @@ from sqlalchemy.exc import DataError, IntegrityError
 
 from roundbook.database.base import SyncedRow, db
 from roundbook.database.errors import is_transient_error
-from roundbook.database.models import AttentionItem, User
+from roundbook.database.models import AttentionItem, Intervention, User
 from roundbook.domain.enums import AttentionKind, EntryStatus, Operation
 from roundbook.errors.base import ApiError, InternalError, InvalidRequestError
 from roundbook.errors.sync import (
@@ -97,6 +97,9 @@ def _preload_rows(context: WriteContext, entries: list[ValidEntry]) -> None:
         for column_name, referenced_model in _get_referenced_models(model.__tablename__).items():
             if referenced_id := values.get(column_name):
                 row_ids[referenced_model].add(referenced_id)
+        if list_preloads := entry.handler.list_preloads:
+            for preloaded_model, row_id in list_preloads(entry.payload):
+                row_ids[preloaded_model].add(row_id)
     for model, ids in row_ids.items():
         context.preload(model, ids)
 
@@ -141,17 +144,20 @@ def _convert_exception(entry: ValidEntry, exception: Exception) -> ApiError:
             return InternalError()
 
 
+def _find_intervention_id(entry: ValidEntry, error: ApiError) -> UUID | None:
+    if entry.handler.model is Intervention:
+        return entry.row_id
+    values = error.details | vars(entry.payload)
+    return UUID(str(values["intervention_id"])) if values.get("intervention_id") else None
+
+
 def _record_refusal(context: WriteContext, entry: ValidEntry, error: ApiError) -> None:
     table_name = entry.handler.model.__tablename__
-    is_intervention = table_name == "interventions"
-    intervention_id = (
-        entry.row_id if is_intervention else vars(entry.payload).get("intervention_id")
-    )
     item = AttentionItem(
         id=uuid4(),
         kind=AttentionKind.REFUSED_ENTRY,
         user_id=context.user.id,
-        intervention_id=intervention_id,
+        intervention_id=_find_intervention_id(entry, error),
         content={
             "table": table_name,
             "row_id": str(entry.row_id),

@@ -1,6 +1,7 @@
 from roundbook.routes import (
     attachments,
     auth,
+    floor_plans,
     health,
     history,
     imports,
@@ -16,6 +17,7 @@ from roundbook.routes import (
 BLUEPRINTS = [
     attachments.blueprint,
     auth.blueprint,
+    floor_plans.blueprint,
     health.blueprint,
     history.blueprint,
     imports.blueprint,

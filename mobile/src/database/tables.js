@@ -93,8 +93,12 @@ export const SYNCED_TABLES = {
   },
   parts: {
     fields: ["code", "name", "stock", "retired_on"],
-    derived: { search_text: deriveSearchText("code", "name") },
+    derived: {
+      search_text: deriveSearchText("code", "name"),
+      normalized_code: (row) => (row.retired_on ? null : normalizeScanCode(row.code)),
+    },
     indexes: ["name, id", "code"],
+    sparseIndexes: ["normalized_code"],
   },
   rounds: { fields: ["date", "name", "status", "technician_ids"], indexes: ["date, id"] },
   round_stops: {
@@ -169,6 +173,9 @@ export const SYNCED_TABLES = {
       "status",
       "created_at",
     ],
+    derived: {
+      search_text: (row) => foldSearchText([row.number, row.customer?.name, row.id].join(" ")),
+    },
     indexes: ["intervention_id", "site_id, created_at", "created_at, id", "status, created_at"],
   },
   credit_notes: {

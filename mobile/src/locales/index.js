@@ -7,6 +7,7 @@ import arEquipment from "./ar/equipment.json";
 import arImports from "./ar/imports.json";
 import arInspections from "./ar/inspections.json";
 import arInterventions from "./ar/interventions.json";
+import arMoney from "./ar/money.json";
 import arNavigation from "./ar/navigation.json";
 import arPhotos from "./ar/photos.json";
 import arPlatform from "./ar/platform.json";
@@ -22,6 +23,7 @@ import enEquipment from "./en/equipment.json";
 import enImports from "./en/imports.json";
 import enInspections from "./en/inspections.json";
 import enInterventions from "./en/interventions.json";
+import enMoney from "./en/money.json";
 import enNavigation from "./en/navigation.json";
 import enPhotos from "./en/photos.json";
 import enPlatform from "./en/platform.json";
@@ -42,6 +44,7 @@ export const translations = {
     arImports,
     arInspections,
     arInterventions,
+    arMoney,
     arNavigation,
     arPhotos,
     arPlatform,
@@ -60,6 +63,7 @@ export const translations = {
     enImports,
     enInspections,
     enInterventions,
+    enMoney,
     enNavigation,
     enPhotos,
     enPlatform,

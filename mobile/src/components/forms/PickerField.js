@@ -7,6 +7,7 @@ import { Field } from "./Field";
 /** Looks like an input, shows `valueText` and opens a picker. `onClear` adds a clear button. */
 export function PickerField({
   label,
+  accessibilityLabel = label,
   detail,
   hint,
   error,
@@ -23,7 +24,7 @@ export function PickerField({
     <Field label={label} detail={detail} hint={hint} error={error}>
       <Row>
         <Touchable
-          accessibilityLabel={label}
+          accessibilityLabel={accessibilityLabel}
           aria-valuetext={valueText}
           disabled={disabled}
           onPress={onPress}

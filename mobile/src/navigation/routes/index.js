@@ -2,6 +2,7 @@ import { accountsRoutes } from "./accountsRoutes";
 import { importsRoutes } from "./importsRoutes";
 import { interventionRoutes } from "./interventionRoutes";
 import { menuRoutes } from "./menuRoutes";
+import { moneyRoutes } from "./moneyRoutes";
 import { roundsRoutes } from "./roundsRoutes";
 import { signingRoutes } from "./signingRoutes";
 import { sitesRoutes } from "./sitesRoutes";
@@ -13,6 +14,7 @@ export const routes = {
   ...importsRoutes,
   ...interventionRoutes,
   ...menuRoutes,
+  ...moneyRoutes,
   ...roundsRoutes,
   ...signingRoutes,
   ...sitesRoutes,

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { Avatar, Column, ListRow, RowCard, Screen, SectionHeader } from "../../components/common";
+import { AttentionCountChip } from "../../components/money/AttentionCountChip";
 import { DESTINATIONS, ROLE_MENUS } from "../../navigation/menus";
 import { useCurrentUser } from "../../queries/users";
 import { joinDetails } from "../../utils/formatter";
@@ -17,6 +18,7 @@ export function MoreScreen({ navigation }) {
         key={routeName}
         icon={icon}
         title={t(menuLabelKey)}
+        trailing={routeName === "NeedsAttention" && <AttentionCountChip />}
         onPress={() => navigation.navigate(routeName)}
       />
     );

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { FilterChip, FilterChipRow, Screen, SearchField, TabStrip } from "../../components/common";
 import { SitePickerSheet } from "../../components/forms/SitePicker";
 import { InvoiceList } from "../../components/money/InvoiceList";
+import { INVOICE_STATUSES } from "../../domain/invoices";
 import { canReadPrices } from "../../domain/roles";
 import { REPORT_STATUS_FILTERS } from "../../queries/reports";
 import { useCurrentUser } from "../../queries/users";
@@ -45,6 +46,17 @@ export function ReportsScreen() {
   const searchText = useDeferredValue(typedText.trim());
   const siteId = site?.id ?? null;
   const isShowingReports = segment === "reports";
+  const List = isShowingReports ? ReportList : InvoiceList;
+
+  function changeSegment(value) {
+    setSegment(value);
+    setStatus(null);
+  }
+
+  function getStatusLabel(filter) {
+    if (!isShowingReports) return t(`invoices.statuses.${filter}`);
+    return t(filter === "defects" ? "reports.withDefects" : `documents.sendStates.${filter}`);
+  }
 
   function clearFilters() {
     setTypedText("");
@@ -59,33 +71,26 @@ export function ReportsScreen() {
   const toolbar = (
     <>
       {canReadPrices(user.role) && (
-        <TabStrip tabs={segments} value={segment} onChange={setSegment} />
+        <TabStrip tabs={segments} value={segment} onChange={changeSegment} />
       )}
       <SearchField value={typedText} onChange={setTypedText} />
       <FilterChipRow>
         <SiteFilterChip site={site} onChange={setSite} />
-        {isShowingReports &&
-          REPORT_STATUS_FILTERS.map((filter) => (
-            <FilterChip
-              key={filter}
-              label={t(
-                filter === "defects" ? "reports.withDefects" : `documents.sendStates.${filter}`,
-              )}
-              isSelected={filter === status}
-              onPress={() => setStatus(filter === status ? null : filter)}
-            />
-          ))}
+        {(isShowingReports ? REPORT_STATUS_FILTERS : INVOICE_STATUSES).map((filter) => (
+          <FilterChip
+            key={filter}
+            label={getStatusLabel(filter)}
+            isSelected={filter === status}
+            onPress={() => setStatus(filter === status ? null : filter)}
+          />
+        ))}
       </FilterChipRow>
     </>
   );
 
   return (
     <Screen title={t("navigation.reportsAndInvoices")} layout="list" toolbar={toolbar}>
-      {isShowingReports ? (
-        <ReportList filters={{ siteId, status, searchText }} onClearFilters={clearFilters} />
-      ) : (
-        <InvoiceList siteId={siteId} searchText={searchText} />
-      )}
+      <List filters={{ siteId, status, searchText }} onClearFilters={clearFilters} />
     </Screen>
   );
 }

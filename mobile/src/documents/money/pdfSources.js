@@ -1,0 +1,52 @@
+// Each function returns a PdfSource (see `usePdfActions`) in the app's current language.
+import { getDateInTimeZone } from "../../domain/dates";
+import { getDocumentReference } from "../../domain/reports";
+import { i18n } from "../../i18n";
+import { loadLogoUri } from "../inlineImages";
+import { buildPdfFileName } from "../pdfFiles";
+import {
+  renderCreditNoteHtml,
+  renderEstimateHtml,
+  renderInvoiceHtml,
+  renderReceiptHtml,
+} from "./moneyHtml";
+
+function buildPdfSource(fileNameParts, renderDocument, input) {
+  return {
+    fileName: buildPdfFileName(...fileNameParts),
+    async renderHtml(store) {
+      const organisation = await store.getOrganisation();
+      return renderDocument({
+        ...input,
+        language: i18n.language,
+        timeZone: organisation.time_zone,
+        date: getDateInTimeZone(store.clock.now(), organisation.time_zone),
+        logoUri: await loadLogoUri(store, organisation),
+      });
+    },
+  };
+}
+
+function getFileLabel({ id, number }) {
+  return number ?? getDocumentReference(id);
+}
+
+export function buildEstimatePdfSource({ billing, site }) {
+  const fileNameParts = [i18n.t("billing.estimate"), site.name];
+  return buildPdfSource(fileNameParts, renderEstimateHtml, { billing, site });
+}
+
+export function buildInvoicePdfSource(invoice) {
+  const fileNameParts = [i18n.t("invoices.invoice"), getFileLabel(invoice)];
+  return buildPdfSource(fileNameParts, renderInvoiceHtml, { invoice });
+}
+
+export function buildCreditNotePdfSource({ creditNote, invoice }) {
+  const fileNameParts = [i18n.t("creditNotes.creditNote"), getFileLabel(creditNote)];
+  return buildPdfSource(fileNameParts, renderCreditNoteHtml, { creditNote, invoice });
+}
+
+export function buildReceiptPdfSource({ collection, invoice, collectorName }) {
+  const fileNameParts = [i18n.t("collections.receipt"), getFileLabel(collection)];
+  return buildPdfSource(fileNameParts, renderReceiptHtml, { collection, invoice, collectorName });
+}

@@ -12,3 +12,9 @@ export const useAudioPlayerStatus = jest.fn(() => ({
 }));
 export const useAudioRecorder = jest.fn(() => recorder);
 export const useAudioRecorderState = jest.fn(() => ({ isRecording: false, durationMillis: 0 }));
+export const createAudioPlayer = jest.fn(() => ({
+  isLoaded: true,
+  duration: 1,
+  remove: jest.fn(),
+  release: jest.fn(),
+}));

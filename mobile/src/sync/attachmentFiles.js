@@ -23,7 +23,7 @@ export function getUserDirectory(userId) {
   return `users/${userId}`;
 }
 
-function assertSizeWithinLimit(sizeBytes) {
+export function assertSizeWithinLimit(sizeBytes) {
   if (sizeBytes > MAX_ATTACHMENT_BYTES) {
     throw new CodedError(
       "attachment_too_large",

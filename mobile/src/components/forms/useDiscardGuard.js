@@ -3,8 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { useConfirm } from "../common";
 
-/** Asks before the screen is left with unsaved changes, unless `isSavingRef.current` is true. */
-export function useDiscardGuard(hasChanges, isSavingRef) {
+/**
+ * Asks before the screen is left with unsaved changes, unless `isSavingRef.current` is true.
+ * `onLeave` runs if the screen is then left.
+ */
+export function useDiscardGuard(hasChanges, isSavingRef, onLeave) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -19,6 +22,8 @@ export function useDiscardGuard(hasChanges, isSavingRef) {
         cancelLabel: t("forms.keepEditing"),
         isDestructive: true,
       }));
-    if (mayLeave) navigation.dispatch(data.action);
+    if (!mayLeave) return;
+    onLeave?.();
+    navigation.dispatch(data.action);
   });
 }

@@ -1,6 +1,7 @@
 import merge from "lodash/merge";
 
 import arAccounts from "./ar/accounts.json";
+import arAttachments from "./ar/attachments.json";
 import arChecklistTemplates from "./ar/checklistTemplates.json";
 import arCommon from "./ar/common.json";
 import arEquipment from "./ar/equipment.json";
@@ -17,6 +18,7 @@ import arSigning from "./ar/signing.json";
 import arSites from "./ar/sites.json";
 import arSync from "./ar/sync.json";
 import enAccounts from "./en/accounts.json";
+import enAttachments from "./en/attachments.json";
 import enChecklistTemplates from "./en/checklistTemplates.json";
 import enCommon from "./en/common.json";
 import enEquipment from "./en/equipment.json";
@@ -38,6 +40,7 @@ export const translations = {
   ar: merge(
     {},
     arAccounts,
+    arAttachments,
     arChecklistTemplates,
     arCommon,
     arEquipment,
@@ -57,6 +60,7 @@ export const translations = {
   en: merge(
     {},
     enAccounts,
+    enAttachments,
     enChecklistTemplates,
     enCommon,
     enEquipment,

@@ -1,4 +1,5 @@
 import { accountsRoutes } from "./accountsRoutes";
+import { attachmentRoutes } from "./attachmentRoutes";
 import { importsRoutes } from "./importsRoutes";
 import { interventionRoutes } from "./interventionRoutes";
 import { menuRoutes } from "./menuRoutes";
@@ -11,6 +12,7 @@ import { syncRoutes } from "./syncRoutes";
 /** Every screen of a signed-in member, by route name. */
 export const routes = {
   ...accountsRoutes,
+  ...attachmentRoutes,
   ...importsRoutes,
   ...interventionRoutes,
   ...menuRoutes,

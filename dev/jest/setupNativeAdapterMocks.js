@@ -1,4 +1,6 @@
 // Import this before mobile/src/platform: these libraries throw on import without a phone.
+import "@rnmapbox/maps/setup-jest";
+
 import { NativeModules } from "react-native";
 
 import { nfcManagerMock } from "./nfcManagerMock";

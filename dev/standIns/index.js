@@ -2,6 +2,7 @@ import { backgroundTask } from "./backgroundTask";
 import { datePicker } from "./datePicker";
 import { documents } from "./documents";
 import { files } from "./files";
+import { map } from "./map";
 import { nfc } from "./nfc";
 import { passkeys } from "./passkeys";
 import { print } from "./print";
@@ -14,6 +15,7 @@ export const previewPlatform = {
   datePicker,
   documents,
   files,
+  map,
   nfc,
   passkeys,
   print,

@@ -5,11 +5,11 @@ function deriveSearchText(...fields) {
   return (row) => foldSearchText(fields.map((field) => row[field] ?? "").join(" "));
 }
 
-function deriveCodeColumns(prefix, buildKey) {
+function deriveCodeColumns(prefix, buildKey, { isRetired = false } = {}) {
   return Object.fromEntries(
     SCAN_CODE_FIELDS.map((field) => [
       `${prefix}_${field}`,
-      (row) => (row[field] && !row.retired_on ? buildKey(row[field]) : null),
+      (row) => (row[field] && Boolean(row.retired_on) === isRetired ? buildKey(row[field]) : null),
     ]),
   );
 }
@@ -17,6 +17,7 @@ function deriveCodeColumns(prefix, buildKey) {
 const CODE_COLUMNS = {
   ...deriveCodeColumns("normalized", normalizeScanCode),
   ...deriveCodeColumns("near", buildNearMatchKey),
+  ...deriveCodeColumns("retired", normalizeScanCode, { isRetired: true }),
 };
 
 /**

@@ -13,9 +13,9 @@ export function buildPdfFileName(...nameParts) {
 }
 
 /** Prints `html` with the platform's `print` adapter, and returns the URI of a temporary PDF. */
-export async function createPdf(print, html) {
+export async function createPdf(print, html, margins = PAGE_MARGINS) {
   try {
-    return (await print.createPdf(html, { margins: PAGE_MARGINS })).uri;
+    return (await print.createPdf(html, { margins })).uri;
   } catch (error) {
     throw new CodedError("pdf_failed", `createPdf failed: ${error.message}`, {}, { cause: error });
   }

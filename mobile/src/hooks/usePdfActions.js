@@ -9,6 +9,7 @@ import { useAction } from "./useAction";
  * @property {string} fileName See `buildPdfFileName`.
  * @property {string} [attachmentId]
  * @property {(store: object) => string | Promise<string>} [renderHtml]
+ * @property {object} [margins] Replaces `PAGE_MARGINS`, for HTML with its own `@page` rule.
  */
 
 /**
@@ -16,13 +17,13 @@ import { useAction } from "./useAction";
  *
  * @param {PdfSource} pdfSource
  */
-export function usePdfActions({ fileName, attachmentId, renderHtml }) {
+export function usePdfActions({ fileName, attachmentId, renderHtml, margins }) {
   const { documents, print, share } = usePlatform();
 
   async function getFile(store) {
     const uri = attachmentId
       ? await store.fetchAttachmentUri(attachmentId)
-      : await createPdf(print, await renderHtml(store));
+      : await createPdf(print, await renderHtml(store), margins);
     return { uri, mimeType: PDF_MIME_TYPE, fileName };
   }
 

@@ -4,6 +4,7 @@ import { backgroundTask } from "./backgroundTask";
 import { datePicker } from "./datePicker";
 import { documents } from "./documents";
 import { files } from "./files";
+import { createMapAdapter } from "./map";
 import { nfc } from "./nfc";
 import { passkeys } from "./passkeys";
 import { print } from "./print";
@@ -17,6 +18,7 @@ export const nativePlatform = {
   datePicker,
   documents,
   files,
+  map: createMapAdapter(Constants.expoConfig.extra.mapboxAccessToken),
   nfc,
   passkeys,
   print,

@@ -18,3 +18,8 @@ export async function findEquipmentByCode(store, rawCode) {
 export function listEquipmentByNearMatch(store, rawCode) {
   return listEquipmentByKey(store, "near", buildNearMatchKey(rawCode));
 }
+
+/** Returns the retired equipment that held rawCode. Retiring frees a code, so there can be several. */
+export function listRetiredEquipmentByCode(store, rawCode) {
+  return listEquipmentByKey(store, "retired", normalizeScanCode(rawCode));
+}

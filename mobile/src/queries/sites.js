@@ -2,19 +2,22 @@ import { buildSearchCondition } from "../database/search";
 import { HAS_OPEN_DEFECT_COLUMN } from "./equipment";
 import { usePagedStoreQuery, useStoreQuery } from "./storeQuery";
 
+/** Result columns for a query whose sites table has the alias `s`. The one parameter is today. */
+export const SITE_COUNT_COLUMNS = `
+  (SELECT count(*) FROM equipment WHERE site_id = s.id AND retired_on IS NULL)
+    AS equipment_count,
+  (SELECT count(*) FROM equipment WHERE site_id = s.id AND next_due < ? AND retired_on IS NULL)
+    AS overdue_count,
+  (SELECT count(DISTINCT e.id) FROM defects AS d CROSS JOIN equipment AS e
+     ON e.id = d.equipment_id
+   WHERE d.site_id = s.id AND d.resolved_at IS NULL AND e.retired_on IS NULL)
+    AS defective_count`;
+
 /** Lists sites by name, retired ones last, with the counts of their equipment in service. */
 export function listSites(store, { searchText, today, includesRetired, limit }) {
   const search = buildSearchCondition("search_text", searchText);
   return store.queryRows(
-    `SELECT s.data,
-       (SELECT count(*) FROM equipment WHERE site_id = s.id AND retired_on IS NULL)
-         AS equipment_count,
-       (SELECT count(*) FROM equipment WHERE site_id = s.id AND next_due < ? AND retired_on IS NULL)
-         AS overdue_count,
-       (SELECT count(DISTINCT e.id) FROM defects AS d CROSS JOIN equipment AS e
-          ON e.id = d.equipment_id
-        WHERE d.site_id = s.id AND d.resolved_at IS NULL AND e.retired_on IS NULL)
-         AS defective_count
+    `SELECT s.data, ${SITE_COUNT_COLUMNS}
      FROM (
        SELECT id, data FROM sites WHERE (? OR retired_on IS NULL) AND ${search.sql}
        ORDER BY retired_on IS NOT NULL, name, id LIMIT ?

@@ -51,6 +51,20 @@ export async function openStore({
     });
   }
 
+  function buildEntry({ table, rowId, op, payload = {}, patches = [], attachments = [] }) {
+    const createdAt = clock.getTimestamp();
+    return {
+      id: createId(),
+      table,
+      rowId,
+      op,
+      payload,
+      createdAt,
+      attachments,
+      patches: [...patches, ...attachments.map((file) => buildAttachmentPatch(file, createdAt))],
+    };
+  }
+
   /**
    * Saves one user action as one outbox entry, and resolves with its id after the commit.
    * @param {object} action
@@ -64,18 +78,8 @@ export async function openStore({
    * @param {string} [action.draftKey] a draft that this action saves, deleted with the commit
    */
   async function enqueue(action) {
-    const { payload = {}, patches = [], attachments = [], dismissedEntryIds, draftKey } = action;
-    const createdAt = clock.getTimestamp();
-    const entry = {
-      id: createId(),
-      table: action.table,
-      rowId: action.rowId,
-      op: action.op,
-      payload,
-      createdAt,
-      attachments,
-      patches: [...patches, ...attachments.map((file) => buildAttachmentPatch(file, createdAt))],
-    };
+    const { dismissedEntryIds, draftKey } = action;
+    const entry = buildEntry(action);
     await save(async (transaction) => {
       await insertEntry(transaction, entry);
       if (dismissedEntryIds) {
@@ -116,6 +120,20 @@ export async function openStore({
     });
   }
 
+  /** Saves an entry for each `{ rowId, values }` in one commit, so that queries run again once. */
+  async function enqueueUpdates(table, updates) {
+    const entries = updates.map(({ rowId, values }) => {
+      const patches = [buildUpdatePatch(table, rowId, values)];
+      return buildEntry({ table, rowId, op: "update", payload: values, patches });
+    });
+    await save(async (transaction) => {
+      for (const entry of entries) {
+        await insertEntry(transaction, entry);
+      }
+    });
+    events.emit("enqueue");
+  }
+
   function enqueueDelete(table, rowId, { patches = [], ...options } = {}) {
     const rowPatch = buildDeletePatch(table, rowId);
     return enqueue({ ...options, table, rowId, op: "delete", patches: [rowPatch, ...patches] });
@@ -143,6 +161,7 @@ export async function openStore({
     enqueue,
     enqueueInsert,
     enqueueUpdate,
+    enqueueUpdates,
     enqueueDelete,
     enqueueAttachment,
     getEntries: (entryIds) => getEntries(reader, entryIds),

@@ -5,7 +5,7 @@ import { joinDetails } from "../../utils/formatter";
 import { IconTile, ListRow, StatusChip, Text } from "../common";
 import { useRoundText } from "./useRoundText";
 
-const STATE_LOOKS = {
+export const STATE_LOOKS = {
   planned: { tone: "neutral" },
   next: { tone: "brand" },
   in_progress: { tone: "brand", icon: "construct" },

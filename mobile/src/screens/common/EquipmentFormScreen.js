@@ -4,18 +4,16 @@ import { useTranslation } from "react-i18next";
 
 import { createEquipment, updateEquipment } from "../../actions/equipment";
 import { Banner, Screen, SectionHeader } from "../../components/common";
-import { FormNumberField, FormScreen, FormTextField, getFieldRules } from "../../components/forms";
+import { FormField, FormNumberField, FormScreen, FormTextField, getFieldRules } from "../../components/forms";
+import { NfcUidField, ScanCodeField } from "../../components/scan/ScanCodeField";
 import { useStore } from "../../context/StoreContext";
 import { deriveInspectionId } from "../../domain/derivedIds";
-import { SCAN_CODE_FIELDS } from "../../domain/scanCodes";
 import { useEquipmentFormRows } from "../../queries/equipment";
 import { getErrorMessage } from "../../utils/errorMessages";
 import { buildFormValues, parseFormValues } from "./equipmentForm/equipmentFormValues";
 import { PlacementFields } from "./equipmentForm/PlacementFields";
 import { ScheduleFields } from "./equipmentForm/ScheduleFields";
 import { TypeSuggestions } from "./equipmentForm/TypeSuggestions";
-
-const VERBATIM_INPUT_PROPS = { autoCapitalize: "none", autoCorrect: false };
 
 function getTitleKey({ equipmentId, replacedEquipmentId }) {
   if (equipmentId) return "equipment.edit";
@@ -77,7 +75,7 @@ function EquipmentForm({ navigation, params, rows }) {
       )}
       <FormTextField {...getFieldProps("type")} placeholder={t("equipment.typePlaceholder")} />
       {!source && <TypeSuggestions />}
-      <FormTextField {...getFieldProps("serial")} {...VERBATIM_INPUT_PROPS} />
+      <FormField component={ScanCodeField} {...getFieldProps("serial")} />
       <FormTextField
         {...getFieldProps("location")}
         placeholder={t("equipment.locationPlaceholder")}
@@ -90,9 +88,9 @@ function EquipmentForm({ navigation, params, rows }) {
         hint={t(source ? "equipment.walkOrderHint" : "equipment.newWalkOrderHint")}
       />
       <SectionHeader title={t("equipment.sections.codes")} />
-      {SCAN_CODE_FIELDS.map((field) => (
-        <FormTextField key={field} {...getFieldProps(field)} {...VERBATIM_INPUT_PROPS} />
-      ))}
+      <FormField component={ScanCodeField} {...getFieldProps("qr_code")} />
+      <FormField component={ScanCodeField} {...getFieldProps("barcode")} />
+      <FormField component={NfcUidField} {...getFieldProps("nfc_uid")} />
     </FormScreen>
   );
 }

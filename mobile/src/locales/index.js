@@ -8,12 +8,16 @@ import arEquipment from "./ar/equipment.json";
 import arImports from "./ar/imports.json";
 import arInspections from "./ar/inspections.json";
 import arInterventions from "./ar/interventions.json";
+import arLabels from "./ar/labels.json";
+import arMap from "./ar/map.json";
 import arMoney from "./ar/money.json";
 import arNavigation from "./ar/navigation.json";
 import arPhotos from "./ar/photos.json";
 import arPlatform from "./ar/platform.json";
 import arReportDocument from "./ar/reportDocument.json";
 import arRounds from "./ar/rounds.json";
+import arScan from "./ar/scan.json";
+import arSearch from "./ar/search.json";
 import arSigning from "./ar/signing.json";
 import arSites from "./ar/sites.json";
 import arSync from "./ar/sync.json";
@@ -25,12 +29,16 @@ import enEquipment from "./en/equipment.json";
 import enImports from "./en/imports.json";
 import enInspections from "./en/inspections.json";
 import enInterventions from "./en/interventions.json";
+import enLabels from "./en/labels.json";
+import enMap from "./en/map.json";
 import enMoney from "./en/money.json";
 import enNavigation from "./en/navigation.json";
 import enPhotos from "./en/photos.json";
 import enPlatform from "./en/platform.json";
 import enReportDocument from "./en/reportDocument.json";
 import enRounds from "./en/rounds.json";
+import enScan from "./en/scan.json";
+import enSearch from "./en/search.json";
 import enSigning from "./en/signing.json";
 import enSites from "./en/sites.json";
 import enSync from "./en/sync.json";
@@ -47,12 +55,16 @@ export const translations = {
     arImports,
     arInspections,
     arInterventions,
+    arLabels,
+    arMap,
     arMoney,
     arNavigation,
     arPhotos,
     arPlatform,
     arReportDocument,
     arRounds,
+    arScan,
+    arSearch,
     arSigning,
     arSites,
     arSync,
@@ -67,12 +79,16 @@ export const translations = {
     enImports,
     enInspections,
     enInterventions,
+    enLabels,
+    enMap,
     enMoney,
     enNavigation,
     enPhotos,
     enPlatform,
     enReportDocument,
     enRounds,
+    enScan,
+    enSearch,
     enSigning,
     enSites,
     enSync,

@@ -5,6 +5,7 @@ import { interventionRoutes } from "./interventionRoutes";
 import { menuRoutes } from "./menuRoutes";
 import { moneyRoutes } from "./moneyRoutes";
 import { roundsRoutes } from "./roundsRoutes";
+import { scanRoutes } from "./scanRoutes";
 import { signingRoutes } from "./signingRoutes";
 import { sitesRoutes } from "./sitesRoutes";
 import { syncRoutes } from "./syncRoutes";
@@ -18,6 +19,7 @@ export const routes = {
   ...menuRoutes,
   ...moneyRoutes,
   ...roundsRoutes,
+  ...scanRoutes,
   ...signingRoutes,
   ...sitesRoutes,
   ...syncRoutes,

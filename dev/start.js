@@ -4,12 +4,12 @@ import { parseArgs } from "node:util";
 
 import getPort from "get-port";
 
-import { DEMO_LOGINS, loadDemoData } from "./demo";
+import { DEMO_LOGINS } from "./demo/logins";
+import { prepareDemo } from "./demo/prepareDemo";
 import { createCleanupStack } from "./stack/cleanupStack";
 import { startPhoneMetro, startPreviewMetro } from "./stack/expo";
 import { startGateway } from "./stack/gateway";
 import { extractSignInCode } from "./stack/mailbox";
-import { runQuery } from "./stack/postgres";
 import { findChromiumPath, PrerequisiteError } from "./stack/prerequisites";
 import { startStack } from "./stack/startStack";
 
@@ -76,14 +76,6 @@ async function startPhone(gatewayPort) {
   return `http://${hostName}:${port}`;
 }
 
-async function isDatabaseEmpty(stack) {
-  const { rowCount } = await runQuery(
-    stack.environment.DATABASE_URL,
-    "SELECT 1 FROM organisations",
-  );
-  return rowCount === 0;
-}
-
 async function startEnvironment() {
   findChromiumPath();
   const port = await getPort({ port: options.throwaway ? undefined : PREFERRED_GATEWAY_PORT });
@@ -99,7 +91,7 @@ async function startEnvironment() {
 
   await startPreview({ port, stack });
   const phoneAddresses = options["preview-only"] ? {} : { "Phone (Metro)": await startPhone(port) };
-  if (await isDatabaseEmpty(stack)) await loadDemoData(stack);
+  await prepareDemo(stack);
 
   isReady = true;
   printSummary({

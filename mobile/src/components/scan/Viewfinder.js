@@ -5,7 +5,8 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createUseStyles, useTheme } from "../../styles";
-import { IconButton, Row, SheetPanel, SyncBadge, Text } from "../common";
+import { IconButton, Row, SheetPanel, Text } from "../common";
+import { SyncBadge } from "../common/SyncBadge";
 
 const FRAME_SIZE = 250;
 

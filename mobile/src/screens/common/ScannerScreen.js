@@ -2,11 +2,12 @@ import { useTranslation } from "react-i18next";
 
 import { EmptyState, Screen } from "../../components/common";
 import { useEditableIntervention } from "../../hooks/useEditableIntervention";
+import { PartScanner } from "./scan/PartScanner";
 import { UnitScanner } from "./scan/UnitScanner";
 
-/** Scans for the intervention `interventionId`. */
+/** Scans units for the intervention `interventionId`, or a part if `purpose` is "part". */
 export function ScannerScreen({ navigation, route }) {
-  const { interventionId } = route.params;
+  const { interventionId, purpose } = route.params;
   const { t } = useTranslation();
   const { query, intervention, site, isEditable } = useEditableIntervention(interventionId);
 
@@ -25,5 +26,6 @@ export function ScannerScreen({ navigation, route }) {
       </Screen>
     );
   }
+  if (purpose === "part") return <PartScanner intervention={intervention} />;
   return <UnitScanner intervention={intervention} site={site} />;
 }

@@ -38,5 +38,7 @@ export function EquipmentScanner({ siteId, result, onOpen, onCreate, ...scannerP
       onClose={() => setUnknownRead(null)}
     />
   );
-  return <CodeScanner {...scannerProps} result={unknownCodeNotice ?? result} onRead={resolveRead} />;
+  return (
+    <CodeScanner {...scannerProps} result={unknownCodeNotice ?? result} onRead={resolveRead} />
+  );
 }

@@ -43,7 +43,9 @@ export function UnitScanner({ intervention, site }) {
       <Button
         variant="secondary"
         label={t("scan.showEquipment")}
-        onPress={() => navigation.navigate("EquipmentDetail", { equipmentId: refusal.equipment.id })}
+        onPress={() =>
+          navigation.navigate("EquipmentDetail", { equipmentId: refusal.equipment.id })
+        }
       />
     </ScanNotice>
   );

@@ -52,7 +52,9 @@ const labelStyles = css`
   .label .code {
     grid-column: 1 / -1;
     padding-inline: 3%;
-    font: 700 1.25em/1.3 Menlo, monospace;
+    font:
+      700 1.25em/1.3 Menlo,
+      monospace;
     text-overflow: ellipsis;
     white-space: nowrap;
   }

@@ -71,7 +71,10 @@ export function fitViewport(locations, { width, height }) {
     const values = points.map((point) => point[axis]);
     const [low, high] = [min(values), max(values)];
     const availableLength = Math.max(length - 2 * FIT_PADDING, FIT_PADDING);
-    return { center: (low + high) / 2, zoom: Math.log2(availableLength / TILE_SIZE / (high - low)) };
+    return {
+      center: (low + high) / 2,
+      zoom: Math.log2(availableLength / TILE_SIZE / (high - low)),
+    };
   }
 
   const horizontal = fitAxis("x", width);

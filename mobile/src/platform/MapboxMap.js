@@ -1,11 +1,4 @@
-import {
-  Camera,
-  CircleLayer,
-  MapView,
-  ShapeSource,
-  StyleURL,
-  SymbolLayer,
-} from "@rnmapbox/maps";
+import { Camera, CircleLayer, MapView, ShapeSource, StyleURL, SymbolLayer } from "@rnmapbox/maps";
 import { useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 

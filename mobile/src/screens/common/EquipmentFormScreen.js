@@ -4,7 +4,13 @@ import { useTranslation } from "react-i18next";
 
 import { createEquipment, updateEquipment } from "../../actions/equipment";
 import { Banner, Screen, SectionHeader } from "../../components/common";
-import { FormField, FormNumberField, FormScreen, FormTextField, getFieldRules } from "../../components/forms";
+import {
+  FormField,
+  FormNumberField,
+  FormScreen,
+  FormTextField,
+  getFieldRules,
+} from "../../components/forms";
 import { NfcUidField, ScanCodeField } from "../../components/scan/ScanCodeField";
 import { useStore } from "../../context/StoreContext";
 import { deriveInspectionId } from "../../domain/derivedIds";

@@ -36,7 +36,11 @@ function LabelSummary({ units }) {
   const { t } = useTranslation();
   if (units.length === 0) {
     return (
-      <EmptyState icon="qr-code" title={t("labels.emptyTitle")} message={t("labels.emptyMessage")} />
+      <EmptyState
+        icon="qr-code"
+        title={t("labels.emptyTitle")}
+        message={t("labels.emptyMessage")}
+      />
     );
   }
   const newCodeCount = units.filter((unit) => !unit.qr_code).length;

@@ -1,0 +1,47 @@
+import { expect, pullRows, test, waitForUpToDate } from "./support";
+import { createSiteWithUnits, getHeading, openTab, pressButton } from "./support/scan";
+
+test("a cluster opens into pins, and a pin into the site's card", async ({
+  admin,
+  technician,
+  openDevice,
+}) => {
+  await createSiteWithUnits(admin, [{}], { name: "Harbour Hotel", lat: 45.46, lng: 9.19 });
+  await createSiteWithUnits(admin, [{}], { name: "Mill Lane Depot", lat: 45.47, lng: 9.2 });
+  await createSiteWithUnits(admin, [{}], { name: "Riverside Clinic", lat: 41.9, lng: 12.5 });
+  const page = await openDevice(technician);
+  await openTab(page, "Map");
+
+  await pressButton(page, "Group of 2 places");
+  await pressButton(page, "Harbour Hotel");
+
+  await expect(getHeading(page, "Harbour Hotel")).toBeVisible();
+  await expect(page.getByText("Extinguishers")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Directions" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Near me" })).toBeHidden();
+});
+
+test("the office places a site by tapping the map near its own position", async ({
+  admin,
+  openDevice,
+}) => {
+  await createSiteWithUnits(admin, [{}]);
+  const geolocation = { latitude: 45.46, longitude: 9.19 };
+  const page = await openDevice(admin, { permissions: ["geolocation"], geolocation });
+  await openTab(page, "More");
+  await pressButton(page, /^Map/);
+  await pressButton(page, /^Show$/);
+  await pressButton(page, "Harbour Hotel");
+  const coordinatesField = page.getByRole("textbox", { name: "Coordinates" });
+  await pressButton(page, "Use my position");
+  await expect(coordinatesField).toHaveValue("45.460000, 9.190000");
+
+  await page.getByTestId("map-background").click({ position: { x: 60, y: 120 } });
+  await expect(coordinatesField).toHaveValue(/^45\.46\d+, 9\.18\d+$/);
+  await pressButton(page, "Save");
+
+  await expect(page.getByRole("button", { name: "Near me" })).toBeVisible();
+  await waitForUpToDate(page);
+  const [site] = await pullRows(admin, "sites");
+  expect(site).toMatchObject({ lat: expect.closeTo(45.46, 2), lng: expect.closeTo(9.19, 2) });
+});

@@ -10,6 +10,7 @@ from roundbook.config import Settings, load_settings
 from roundbook.database.base import db
 from roundbook.json_provider import OrjsonProvider
 from roundbook.rate_limits import limiter
+from roundbook.request import ApiRequest
 from roundbook.routes.blueprints import BLUEPRINTS
 from roundbook.routes.error_handlers import register_error_handlers
 from roundbook.routes.guards import add_renewed_token
@@ -25,7 +26,14 @@ REQUEST_THREAD_COUNT = 10
 
 def create_app(settings: Settings | None = None) -> APIFlask:
     settings = settings or load_settings()
-    app = APIFlask("roundbook", title="Roundbook API", version=version("roundbook"), docs_path=None)
+    app = APIFlask(
+        "roundbook",
+        title="Roundbook API",
+        version=version("roundbook"),
+        docs_path=None,
+        static_folder=None,  # type: ignore[arg-type]
+    )
+    app.request_class = ApiRequest
     app.json = OrjsonProvider(app)
     app.config.update(
         SETTINGS=settings,

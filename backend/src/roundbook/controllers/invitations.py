@@ -13,7 +13,7 @@ from roundbook.errors.base import NotFoundError
 from roundbook.schemas.members import InvitationCreate, ReceivedInvitation
 from roundbook.sync.context import WriteContext, open_write
 from roundbook.sync.visibility import WireChange, filter_changes
-from roundbook.task_queue import enqueue_task
+from roundbook.task_queue import enqueue_task_or_raise
 
 
 def select_pending_invitations() -> Select[Invitation, Organisation, User]:
@@ -58,7 +58,8 @@ def create_invitation(admin: User, body: InvitationCreate) -> tuple[UUID, list[W
         else:
             invitation = Invitation(id=uuid4(), status=InvitationStatus.PENDING, **values)
             context.add(invitation)
-        context.after_commit(enqueue_task, "send_invitation", str(invitation.id))
+    # If this raises, the invitation stays pending and repeating the request mails it.
+    enqueue_task_or_raise("send_invitation", str(invitation.id))
     return invitation.id, filter_changes(admin.role, context.changes)
 
 

@@ -18,7 +18,7 @@ from roundbook.errors.accounts import (
     CodeRequestedTooSoonError,
 )
 from roundbook.sync.context import get_current_time
-from roundbook.task_queue import enqueue_task
+from roundbook.task_queue import enqueue_task_or_raise
 
 CODE_LENGTH = 6
 CODE_LIFETIME = timedelta(minutes=10)
@@ -56,8 +56,9 @@ def issue_code(email: str, language: Language) -> None:
         raise CodeRequestedTooSoonError(
             retry_after_seconds=math.ceil(remaining_time.total_seconds())
         )
+    # Before the commit, so that a broker outage neither voids the old code nor delays a retry.
+    enqueue_task_or_raise("send_sign_in_code", email, code, language)
     db.session.commit()
-    enqueue_task("send_sign_in_code", email, code, language)
 
 
 def consume_code(email: str, code: str) -> None:

@@ -1,5 +1,7 @@
 """Turns every failure into `{code, message, details}`."""
 
+import errno
+
 from apiflask import APIFlask, HTTPError
 from flask import Response, current_app, jsonify
 from werkzeug.exceptions import HTTPException
@@ -13,6 +15,7 @@ from roundbook.errors.base import (
 )
 
 CODES_BY_STATUS = {413: "payload_too_large", 429: "rate_limited"}
+STORAGE_FULL_ERRNOS = (errno.ENOSPC, errno.EDQUOT, errno.EFBIG)
 
 
 def _handle_api_error(error: ApiError) -> tuple[Response, int]:
@@ -38,6 +41,9 @@ def _handle_exception(error: Exception) -> tuple[Response, int]:
     current_app.logger.error("Request failed", exc_info=error)
     if is_transient_error(error):
         return _handle_api_error(ServiceUnavailableError(service="database"))
+    # Werkzeug spools a large upload to a temporary file before the route runs.
+    if isinstance(error, OSError) and error.errno in STORAGE_FULL_ERRNOS:
+        return _handle_api_error(ServiceUnavailableError(service="temporary storage"))
     return _handle_api_error(InternalError())
 
 

@@ -1,6 +1,7 @@
 """Emits socket events through Redis. An event may be lost: the next pull repairs that."""
 
 import logging
+import time
 from collections import defaultdict
 from collections.abc import Iterable
 from uuid import UUID
@@ -23,10 +24,14 @@ logger = logging.getLogger(__name__)
 REDIS_OPTIONS = {"socket_timeout": 1, "socket_connect_timeout": 1, "retry": Retry(NoBackoff(), 1)}
 EVENT_CHANNEL = "events"
 REVALIDATION_CHANNEL = "revalidation"
+# The emitter swallows errors, so a Redis that does not answer shows only in the time it takes.
+STALLED_EMIT_SECONDS = 3
+EMIT_PAUSE_SECONDS = 30
 
 
 def init_publisher(app: Flask, settings: Settings) -> None:
     app.extensions["redis"] = Redis.from_url(str(settings.redis_url), **REDIS_OPTIONS)
+    app.extensions["emit_resume_time"] = 0
     app.extensions["event_emitter"] = socketio.RedisManager(
         str(settings.redis_url),
         channel=settings.redis_prefix + EVENT_CHANNEL,
@@ -43,7 +48,14 @@ def get_room(org_id: UUID, role: Role, intervention_id: UUID | str | None = None
 
 
 def _emit_event(event: str, data: object, rooms: list[str]) -> None:
-    current_app.extensions["event_emitter"].emit(event, data, namespace="/", room=rooms)
+    extensions = current_app.extensions
+    start_time = time.monotonic()
+    if start_time < extensions["emit_resume_time"]:
+        return
+    extensions["event_emitter"].emit(event, data, namespace="/", room=rooms)
+    if time.monotonic() - start_time >= STALLED_EMIT_SECONDS:
+        logger.warning("Redis does not answer; events are dropped for %d s", EMIT_PAUSE_SECONDS)
+        extensions["emit_resume_time"] = time.monotonic() + EMIT_PAUSE_SECONDS
 
 
 def publish_event(org_id: UUID, event: str, data: object) -> None:

@@ -21,6 +21,21 @@ test("a cluster opens into pins, and a pin into the site's card", async ({
   await expect(page.getByRole("button", { name: "Near me" })).toBeHidden();
 });
 
+test("dragging moves the pins", async ({ admin, technician, openDevice }) => {
+  await createSiteWithUnits(admin, [{}], { lat: 45.46, lng: 9.19 });
+  const page = await openDevice(technician);
+  await openTab(page, "Map");
+  const pin = page.getByRole("button", { name: "Harbour Hotel" });
+  const { x, y } = await pin.boundingBox();
+
+  await page.mouse.move(x - 80, y - 80);
+  await page.mouse.down();
+  await page.mouse.move(x + 20, y - 80, { steps: 10 });
+  await page.mouse.up();
+
+  await expect.poll(async () => (await pin.boundingBox()).x).toBeGreaterThan(x + 50);
+});
+
 test("the office places a site by tapping the map near its own position", async ({
   admin,
   openDevice,

@@ -6,7 +6,7 @@ import { listLabelUnits } from "../queries/labels";
 import { assignLabelCodes } from "./labels";
 
 const UNIT_ID = "7b1e0c52-5d0a-4c57-9d57-3f9a1c07b2e4";
-const DERIVED_CODE = "RB-3F9A-1C07-B2E4";
+const DERIVED_CODE = "1ZK8E-0FCQ4";
 
 async function labelEquipment(equipment, scope) {
   const store = await createTestStore({ rows: buildInterventionRows({ equipment }) });

@@ -184,6 +184,8 @@ def open_write(
         session.commit()
     except BaseException:
         session.rollback()
+        if SESSION_KEY in session.info:
+            session.info[SESSION_KEY].expunge_inserted_rows()
         raise
     finally:
         session.info.pop(SESSION_KEY, None)

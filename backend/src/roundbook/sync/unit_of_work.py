@@ -22,6 +22,7 @@ class UnitOfWork:
     def __init__(self, last_seq: int) -> None:
         self.last_seq = last_seq
         self.new_rows: list[SyncedRow] = []
+        self._inserted_rows: list[SyncedRow] = []
         # Ids by table name of the rows that the write returns and publishes.
         self.row_ids: dict[str, set[UUID]] = defaultdict(set)
 
@@ -47,6 +48,13 @@ class UnitOfWork:
             for row in rows:
                 make_transient_to_detached(row)
                 db.session.add(row)
+            self._inserted_rows += rows
+
+    def expunge_inserted_rows(self) -> None:
+        """Call after a rollback, which keeps these rows: the ORM did not see their inserts."""
+        for row in self._inserted_rows:
+            if row in db.session:
+                db.session.expunge(row)
 
 
 @event.listens_for(db.session, "do_orm_execute")

@@ -27,6 +27,24 @@ export async function affectsOwnRounds(store, changes) {
   return roundId !== null;
 }
 
+/** Whether changes, already stored, hold a colleague's report on a site of the user's next rounds. */
+export async function affectsSiteHistory(store, changes) {
+  const reportIds = changes.filter(({ table }) => table === "reports").map(({ row_id }) => row_id);
+  if (reportIds.length === 0) {
+    return false;
+  }
+  const { from, to } = await getPrefetchRange(store);
+  const reportId = await store.queryValue(
+    `SELECT id FROM reports
+     WHERE id ${IN_JSON_LIST} AND id NOT IN (SELECT id FROM report_contents)
+       AND +site_id IN (SELECT site_id FROM rounds CROSS JOIN round_stops ON round_id = rounds.id
+         WHERE date BETWEEN ? AND ? AND ${IS_ASSIGNED_ROUND})
+     LIMIT 1`,
+    [JSON.stringify(reportIds), from, to, store.userId],
+  );
+  return reportId !== null;
+}
+
 export async function prefetchRounds(store, range, signal) {
   const { changes } = await fetchRounds(store.api, { ...range, signal });
   await store.applyChanges(changes);

@@ -82,6 +82,18 @@ describe("prefetch", () => {
     expect(api.countRequests("/rounds")).toBe(1);
   });
 
+  test("runs again when a colleague signs a report at a site of the user's round", async () => {
+    const { api, device } = await createSyncFixture();
+    writeRound(api, device.store.userId);
+    api.database.writeRow("round_stops", "stop", { id: "stop", round_id: "round", site_id: "a" });
+    await device.sync();
+    api.database.writeRow("reports", "report", { id: "report", site_id: "a" });
+
+    await device.sync();
+
+    expect(api.countRequests("/rounds")).toBe(3);
+  });
+
   test("downloads the plan images of the round's sites", async () => {
     const { api, device: officeDevice } = await createSyncFixture();
     const image = await enqueueTextFile(officeDevice.store);

@@ -1,5 +1,5 @@
 import { pullPage } from "./pull";
-import { affectsOwnRounds, getPrefetchRange, prefetchRounds } from "./prefetch";
+import { affectsOwnRounds, affectsSiteHistory, getPrefetchRange, prefetchRounds } from "./prefetch";
 import { createPusher } from "./push";
 import { finishReload, isCursorExpired, startReload } from "./reload";
 
@@ -19,7 +19,10 @@ export function createSyncLoop(store, status, onBatchSettled) {
   async function pullNextPage(signal) {
     isPullRequested = false;
     const page = await pullPage(store, signal);
-    if (await affectsOwnRounds(store, page.changes)) {
+    if (
+      (await affectsOwnRounds(store, page.changes)) ||
+      (await affectsSiteHistory(store, page.changes))
+    ) {
       prefetchedDate = null;
     }
     if (page.has_more) {

@@ -41,6 +41,8 @@ export async function createNodeDevice({ apiUrl, session, getSystemTime, createI
     isOffline: false,
     /** Injects faults: `(config, send) => response` wraps each HTTP request, file transfers too. */
     interceptRequest: (config, send) => send(config),
+    /** Runs before each SQLite write and commit, where a call to `kill` interrupts a transaction. */
+    onDatabaseWrite: () => {},
     sessionState: null,
     sessionController: null,
     get store() {
@@ -78,7 +80,7 @@ export async function createNodeDevice({ apiUrl, session, getSystemTime, createI
 
   async function launch() {
     mkdirSync(device.documentDirectory, { recursive: true });
-    sqlite = createNodeSqlite(device.documentDirectory);
+    sqlite = createNodeSqlite(device.documentDirectory, () => device.onDatabaseWrite());
     const files = createNodeFiles(device.documentDirectory, createAxios({ adapter: sendRequest }));
     device.sessionState = createStore(() => INITIAL_SESSION);
     device.sessionController = createSessionController({

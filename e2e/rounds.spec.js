@@ -36,7 +36,7 @@ test("a new round appears on the technician's open Today screen", async ({
   await getButton(office, "Save round").click();
 
   await expect(phone.getByText("Next stop · From 10:30")).toBeVisible();
-  await expect(phone.getByText("2 devices")).toBeVisible();
+  await expect(phone.getByText("2 units")).toBeVisible();
 });
 
 test("a reassigned round leaves the technician's open Today screen", async ({

@@ -1,11 +1,11 @@
 import { NavigationContext } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { Fragment } from "react";
+import { Fragment, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { EmptyState } from "../components/common";
-import { DetailPaneContext } from "../context/DetailPaneContext";
+import { DetailPaneContext, SelectedRecordContext } from "../context/DetailPaneContext";
 import { createUseStyles } from "../styles";
 import { DESTINATIONS, DETAIL_ROUTE_NAMES } from "./menus";
 import { routes } from "./routes";
@@ -17,23 +17,42 @@ function renderKeyedScreen({ route, children }) {
   return <Fragment key={JSON.stringify(route.params)}>{children}</Fragment>;
 }
 
-/**
- * Shows a list tab beside a stack of its detail screens. The list gets that stack's `navigation`,
- * so its detail routes open in the pane and any other route bubbles up to the root stack.
- */
+/** The list's detail routes replace the pane's stack; any other route bubbles up to the root. */
+function ListPane({ route, paneNavigation, selectedRoute }) {
+  const ListScreen = routes[route.name];
+  const navigation = useMemo(() => {
+    function navigate(name, params) {
+      if (DETAIL_ROUTE_NAMES[route.name].includes(name)) {
+        paneNavigation.reset({ routes: [paneNavigation.getState().routes[0], { name, params }] });
+      } else {
+        paneNavigation.navigate(name, params);
+      }
+    }
+    return { ...paneNavigation, navigate };
+  }, [paneNavigation, route.name]);
+  // The only parameter of a detail route is its record's id.
+  const [selectedId = null] = Object.values(selectedRoute?.params ?? {});
+
+  return (
+    <NavigationContext value={navigation}>
+      <SelectedRecordContext value={selectedId}>
+        <ListScreen navigation={navigation} route={route} />
+      </SelectedRecordContext>
+    </NavigationContext>
+  );
+}
+
+/** Shows a list tab beside a stack of its detail screens. */
 export function ListDetailNavigator({ route }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const ListScreen = routes[route.name];
 
   function renderPanes({ state, descriptors, children }) {
     const { navigation } = descriptors[state.routes[0].key];
     return (
       <View style={styles.panes}>
         <View style={styles.listPane}>
-          <NavigationContext value={navigation}>
-            <ListScreen navigation={navigation} route={route} />
-          </NavigationContext>
+          <ListPane route={route} paneNavigation={navigation} selectedRoute={state.routes[1]} />
         </View>
         <View style={styles.detailPane}>
           <DetailPaneContext value>{children}</DetailPaneContext>

@@ -1,10 +1,10 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import * as SplashScreen from "expo-splash-screen";
-import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { ErrorState } from "../components/common";
+import { FailureNotice } from "../components/common/FailureNotice";
 import { useSession } from "../context/sessionStore";
 import { useSessionController } from "../context/StoreContext";
 import { useDirection } from "../hooks/useDirection";
@@ -26,12 +26,19 @@ function buildNavigationTheme({ isDark, colors }) {
 }
 
 function StartupError() {
-  const error = useSession((session) => session.error);
+  const { t } = useTranslation();
   const sessionController = useSessionController();
-  useEffect(() => {
-    SplashScreen.hide();
-  }, []);
-  return <ErrorState error={error} onRetry={() => sessionController.restoreSession()} />;
+  return (
+    <FailureNotice
+      title={t("states.startupTitle")}
+      message={t("states.startupMessage")}
+      action={{
+        label: t("common.retry"),
+        icon: "refresh",
+        onPress: () => sessionController.restoreSession(),
+      }}
+    />
+  );
 }
 
 /** Offers the screens that the session's status allows. The splash screen stays while it loads. */

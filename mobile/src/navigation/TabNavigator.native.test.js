@@ -10,11 +10,15 @@ import { TabNavigator } from "./TabNavigator";
 
 // Each route is replaced by a screen that shows its name and can open SiteDetail.
 jest.mock("./routes", () => {
-  const { Button, Screen } = require("../components/common");
+  const { ListRow, Screen } = require("../components/common");
   const { DESTINATIONS } = require("./menus");
   const NamedScreen = ({ navigation, route }) => (
     <Screen title={route.name} hasSyncBadge={false}>
-      <Button label="Open site" onPress={() => navigation.navigate("SiteDetail")} />
+      <ListRow
+        title="Open site"
+        recordId="site-1"
+        onPress={() => navigation.navigate("SiteDetail", { siteId: "site-1" })}
+      />
     </Screen>
   );
   const routeNames = [...Object.keys(DESTINATIONS), "SiteDetail", "EquipmentDetail"];
@@ -76,4 +80,12 @@ test("a tablet shows the detail beside the list", async () => {
 
   expect(await screen.findByRole("heading", { name: "SiteDetail" })).toBeOnTheScreen();
   expect(screen.getByRole("heading", { name: "Sites" })).toBeOnTheScreen();
+});
+
+test("a tablet's list marks the row that is open beside it", async () => {
+  await renderTabs("admin", TABLET_WIDTH);
+
+  fireEvent.press(screen.getByRole("button", { name: "Open site" }));
+
+  expect(await screen.findByRole("button", { name: "Open site", selected: true })).toBeVisible();
 });

@@ -3,16 +3,19 @@ import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { CodedError } from "../domain/errors";
 import { getScaledSize, MAX_PHOTO_EDGE_PX } from "../domain/photos";
 
-const JPEG_QUALITY = 0.8;
+const JPEG_OPTIONS = { format: SaveFormat.JPEG, compress: 0.8 };
+const PNG_OPTIONS = { format: SaveFormat.PNG };
+// Sharp in a letterhead, and small enough to inline in every PDF.
+const MAX_LOGO_EDGE_PX = 600;
 const FILE_EXTENSION = /\.[^.]+$/;
 
-async function saveScaledJpeg(uri, maxEdgePx) {
+async function saveScaledImage(uri, maxEdgePx, saveOptions) {
   // The manipulator applies the EXIF orientation on load, so only its size is the upright size.
   const context = ImageManipulator.manipulate(uri);
   const uprightImage = await context.renderAsync();
   const scaledImage = await context.resize(getScaledSize(uprightImage, maxEdgePx)).renderAsync();
   try {
-    return await scaledImage.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    return await scaledImage.saveAsync(saveOptions);
   } finally {
     // Garbage collection does not see the native bitmaps, which take about 50 MB a photo.
     [scaledImage, uprightImage, context].forEach((nativeObject) => nativeObject.release());
@@ -26,10 +29,17 @@ async function saveScaledJpeg(uri, maxEdgePx) {
  */
 export async function convertToPhotoSource(asset, maxEdgePx = MAX_PHOTO_EDGE_PX) {
   try {
-    const { uri, width, height } = await saveScaledJpeg(asset.uri, maxEdgePx);
+    const { uri, width, height } = await saveScaledImage(asset.uri, maxEdgePx, JPEG_OPTIONS);
     const fileName = `${(asset.fileName ?? "photo").replace(FILE_EXTENSION, "")}.jpg`;
     return { sourceUri: uri, kind: "photo", fileName, mimeType: "image/jpeg", width, height };
   } catch (cause) {
     throw new CodedError("photo_unreadable", `Cannot convert ${asset.uri} to JPEG`, {}, { cause });
   }
+}
+
+/** Like `convertToPhotoSource`, but makes a PNG, which keeps a logo's transparency. */
+export async function convertToLogoSource(asset) {
+  const { uri, width, height } = await saveScaledImage(asset.uri, MAX_LOGO_EDGE_PX, PNG_OPTIONS);
+  const fileName = "logo.png";
+  return { sourceUri: uri, kind: "photo", fileName, mimeType: "image/png", width, height };
 }

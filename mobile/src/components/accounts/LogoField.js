@@ -1,13 +1,19 @@
 import { useMutation } from "@tanstack/react-query";
 import { Image } from "expo-image";
+import { launchImageLibraryAsync } from "expo-image-picker";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useAttachmentUri } from "../../queries/attachmentFiles";
 import { createUseStyles } from "../../styles";
-import { pickLogoImage } from "../../utils/logoImage";
+import { convertToLogoSource } from "../../utils/photos";
 import { Button, Icon, IconButton, Row, showErrorToast } from "../common";
 import { Field } from "../forms";
+
+async function pickLogoImage() {
+  const { canceled, assets } = await launchImageLibraryAsync({ mediaTypes: "images" });
+  return canceled ? null : convertToLogoSource(assets[0]);
+}
 
 /** `value` is the stored logo's `{ attachmentId }`, a newly picked `{ source }`, or null. */
 export function LogoField({ value, onChange }) {

@@ -36,6 +36,7 @@ export function EquipmentRow({ equipment, ...rowProps }) {
       : t(`equipment.states.${state}`);
   return (
     <ListRow
+      recordId={equipment.id}
       icon={getEquipmentIconName(equipment.type)}
       tone={tone}
       title={equipment.type}

@@ -10,6 +10,7 @@ import { createUseStyles, useTheme } from "../../styles";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
+import { ModalToast } from "./Toast";
 
 /** The rounded surface of a sheet, for a panel that is part of a screen and not modal. */
 export function SheetPanel({ style, children, ...viewProps }) {
@@ -80,6 +81,7 @@ export function Sheet({ isVisible, title, onClose, layout = "scroll", toolbar, f
               </Row>
             )}
           </SheetPanel>
+          <ModalToast />
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -31,7 +31,8 @@ const useStyles = createUseStyles(({ radii, spacing }) => ({
   tile: {
     flex: 1,
     alignSelf: "stretch",
-    paddingHorizontal: spacing.md,
+    paddingStart: 10,
+    paddingEnd: spacing.xs,
     paddingVertical: 10,
     borderRadius: radii.button,
     borderWidth: 2,

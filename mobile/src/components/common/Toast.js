@@ -1,6 +1,8 @@
+import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
+import { create } from "zustand";
 
 import { createUseStyles, useTheme } from "../../styles";
 import { getErrorMessage } from "../../utils/errorMessages";
@@ -10,6 +12,12 @@ import { Text } from "./Text";
 
 const VISIBILITY_TIME_MS = 3000;
 const PROBLEM_VISIBILITY_TIME_MS = 6000;
+
+const useToastState = create(() => ({ visibleToast: null, openModalCount: 0 }));
+
+function addOpenModals(count) {
+  useToastState.setState(({ openModalCount }) => ({ openModalCount: openModalCount + count }));
+}
 
 function ToastCard({ message, tone }) {
   const styles = useStyles();
@@ -23,8 +31,13 @@ function ToastCard({ message, tone }) {
   );
 }
 
+function RootToast(toastProps) {
+  const isUnderModal = useToastState((state) => state.openModalCount > 0);
+  return isUnderModal ? null : <ToastCard {...toastProps} />;
+}
+
 const TOAST_CONFIG = {
-  notice: ({ text1, props }) => <ToastCard message={text1} tone={props.tone} />,
+  notice: ({ text1, props }) => <RootToast message={text1} tone={props.tone} />,
 };
 
 export function ToastHost() {
@@ -38,6 +51,27 @@ export function ToastHost() {
   );
 }
 
+/**
+ * Shows the current toast inside a Modal, which covers ToastHost. A second ToastHost there would
+ * lose a toast that is shown just before the Modal closes.
+ */
+export function ModalToast() {
+  const styles = useStyles();
+  const { spacing } = useTheme();
+  const top = useSafeAreaInsets().top + spacing.sm;
+  const visibleToast = useToastState((state) => state.visibleToast);
+  useEffect(() => {
+    addOpenModals(1);
+    return () => addOpenModals(-1);
+  }, []);
+  if (!visibleToast) return null;
+  return (
+    <View style={[styles.modalLayer, { top }]}>
+      <ToastCard {...visibleToast} />
+    </View>
+  );
+}
+
 export function showToast(message, tone = "success") {
   const isProblem = tone === "error" || tone === "warning";
   Toast.show({
@@ -45,6 +79,8 @@ export function showToast(message, tone = "success") {
     text1: message,
     props: { tone },
     visibilityTime: isProblem ? PROBLEM_VISIBILITY_TIME_MS : VISIBILITY_TIME_MS,
+    onShow: () => useToastState.setState({ visibleToast: { message, tone } }),
+    onHide: () => useToastState.setState({ visibleToast: null }),
   });
   AccessibilityInfo.announceForAccessibility(message);
 }
@@ -70,4 +106,5 @@ const useStyles = createUseStyles(({ colors, radii, shadows, spacing }) => ({
     boxShadow: shadows.overlay,
   },
   message: { flex: 1 },
+  modalLayer: { position: "absolute", width: "100%", alignItems: "center", pointerEvents: "none" },
 }));

@@ -18,4 +18,5 @@ export { PickerField } from "./PickerField";
 export { MultiSelectField, SelectField } from "./SelectField";
 export { SwitchField } from "./SwitchField";
 export { NumberField, TextField } from "./TextField";
+export { useDiscardConfirmation } from "./useDiscardConfirmation";
 export { useDiscardGuard } from "./useDiscardGuard";

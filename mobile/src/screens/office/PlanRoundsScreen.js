@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { useDiscardConfirmation } from "../../components/forms";
 import { buildDefaultPlanSettings } from "../../domain/planPeriods";
 import { useToday } from "../../queries/useToday";
 import { useUsersById } from "../../queries/users";
@@ -12,18 +13,31 @@ export function PlanRoundsScreen({ route }) {
   const users = Object.values(useUsersById());
   const [changedSettings, setChangedSettings] = useState({});
   const [proposal, setProposal] = useState(null);
+  const [isAdjusted, setIsAdjusted] = useState(false);
+  const confirmDiscard = useDiscardConfirmation();
   const settings = {
     ...buildDefaultPlanSettings({ today, weekStart: route.params?.weekStart, users }),
     ...changedSettings,
   };
+
+  function adjustProposal(adjustedProposal) {
+    setProposal(adjustedProposal);
+    setIsAdjusted(true);
+  }
+
+  async function discardProposal() {
+    if (isAdjusted && !(await confirmDiscard())) return;
+    setProposal(null);
+    setIsAdjusted(false);
+  }
 
   if (proposal) {
     return (
       <ProposalStep
         proposal={proposal}
         settings={settings}
-        onChange={setProposal}
-        onBack={() => setProposal(null)}
+        onChange={adjustProposal}
+        onBack={discardProposal}
       />
     );
   }

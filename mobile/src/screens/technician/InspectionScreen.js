@@ -114,7 +114,7 @@ export function InspectionScreen({ route }) {
         checklist.blockers.length > 0 && <BlockerBanner checklist={checklist} />
       }
       footer={
-        isEditable && <InspectionFooter inspection={inspection} showsBlockers={showsBlockers} />
+        isEditable && <InspectionFooter checklist={checklist} showsBlockers={showsBlockers} />
       }
     >
       {() => intervention && renderChecklist()}

@@ -104,3 +104,9 @@ test("the signed PDF can be shared offline from the report", async () => {
     ),
   );
 });
+
+test("a billable visit without time warns that no labour is invoiced", async () => {
+  await renderSignature({ ...buildSignableVisit(), time_entries: [] });
+
+  expect(await screen.findByText(/no labour is invoiced/)).toBeOnTheScreen();
+});

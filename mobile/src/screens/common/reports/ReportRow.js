@@ -16,6 +16,7 @@ export function ReportRow({ report }) {
   const { failed_count: failedCount, unreached_count: unreachedCount } = report;
   return (
     <ListRow
+      recordId={report.id}
       icon="document-text"
       title={report.site_name ?? t("reportDocument.title")}
       subtitle={joinDetails(formatDate(report.signed_at, "short"), report.signer_name)}

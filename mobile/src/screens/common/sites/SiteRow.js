@@ -13,6 +13,7 @@ export function SiteRow({ site, onPress }) {
     : t("sites.unitCount", { count: site.equipment_count });
   return (
     <ListRow
+      recordId={site.id}
       icon={site.retired_on ? "archive" : "business"}
       tone={site.retired_on ? "neutral" : "brand"}
       title={site.name}

@@ -1,9 +1,10 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { recordValue } from "../../../actions/answers";
 import { Input } from "../../../components/common";
-import { ChoiceField, Field } from "../../../components/forms";
+import { ChoiceField, Field, useDiscardConfirmation } from "../../../components/forms";
 import { getExpectedValue } from "../../../domain/checklists";
 import { parseReading } from "../../../domain/numberInput";
 import { useAction } from "../../../hooks/useAction";
@@ -32,13 +33,18 @@ function YesNoInput({ item, value, onSave }) {
   );
 }
 
+function isReadingValid(text) {
+  return text.trim() === "" || parseReading(text) !== null;
+}
+
 function ReadingInput({ item, value, isFailed, onSave }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirmDiscard = useDiscardConfirmation();
   const [refusedText, setRefusedText] = useState(null);
 
   async function saveReading(text) {
-    const reading = parseReading(text);
-    if (reading !== null || text.trim() === "") return onSave(reading);
+    if (isReadingValid(text)) return onSave(parseReading(text));
     setRefusedText(text);
     return { isSaved: false };
   }
@@ -47,6 +53,10 @@ function ReadingInput({ item, value, isFailed, onSave }) {
     savedText: String(value ?? ""),
     onSave: saveReading,
     normalizeText: (text) => String(parseReading(text) ?? ""),
+  });
+  usePreventRemove(!isReadingValid(draftProps.value), async ({ data }) => {
+    const message = t("inspections.unsavedReading", { label: item.label, text: draftProps.value });
+    if (await confirmDiscard(message)) navigation.dispatch(data.action);
   });
   const isRefused = draftProps.value === refusedText;
   const savedTone = isFailed ? "warning" : undefined;

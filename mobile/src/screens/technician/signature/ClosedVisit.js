@@ -4,31 +4,12 @@ import { useTranslation } from "react-i18next";
 import { Button, EmptyState, ListRow, Row, RowCard, Screen } from "../../../components/common";
 import { IssuedInvoiceRow } from "../../../components/documents/IssuedInvoiceRow";
 import { SendStateChip } from "../../../components/documents/SendStateChip";
-import { findNextStop } from "../../../domain/stops";
 import { useFormat } from "../../../hooks/useFormat";
+import { useLeaveVisitAction } from "../../../hooks/useLeaveVisitAction";
 import { useDeliveries } from "../../../queries/deliveries";
 import { useReport } from "../../../queries/reports";
-import { useRound } from "../../../queries/rounds";
-import { useCurrentUser } from "../../../queries/users";
 
 const COLLECTION_ROUTE = "CollectPayment";
-
-/** Leads a technician back to their round, and anyone else back to the intervention. */
-function useLeaveAction(roundId) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const user = useCurrentUser();
-  const { data: round } = useRound(roundId);
-  if (!roundId || user.role !== "technician") {
-    return { label: t("common.done"), icon: "checkmark", onPress: () => navigation.goBack() };
-  }
-  const isRoundFinished = round && !findNextStop(round.stops);
-  return {
-    label: t(isRoundFinished ? "signature.finishRound" : "signature.nextStop"),
-    icon: "today-outline",
-    onPress: () => navigation.popTo("Tabs", { screen: "Today" }),
-  };
-}
 
 function DocumentRows({ report }) {
   const { t } = useTranslation();
@@ -58,12 +39,13 @@ export function ClosedVisit({ visit, nextRoute }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const reportQuery = useReport(visit.closingReport.id);
-  const leaveAction = useLeaveAction(visit.round?.id ?? null);
+  const roundId = visit.round?.id;
+  const leaveAction = useLeaveVisitAction(roundId);
   const isPaymentDue = ["issued", "partly_paid"].includes(reportQuery.data?.invoice?.status);
 
   function getMainAction() {
     const openRoute = (routeName) => () =>
-      navigation.replace(routeName, { interventionId: visit.intervention.id });
+      navigation.replace(routeName, { interventionId: visit.intervention.id, roundId });
     if (nextRoute && nextRoute !== COLLECTION_ROUTE) {
       return { label: t("common.continue"), onPress: openRoute(nextRoute) };
     }

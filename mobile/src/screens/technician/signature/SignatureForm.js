@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -24,11 +25,13 @@ import { useReportDraft } from "./useReportDraft";
 /** `isComplete` turns false if a colleague reopens a checklist; the draft can still be signed. */
 export function SignatureForm({ visit, isComplete }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const store = useStore();
   const user = useCurrentUser();
   const { print } = usePlatform();
   const { draft, imagesQuery, getImages, isOutdated, updateDraft } = useReportDraft(visit);
   const { site } = visit;
+  const isLabourMissing = draft.billing?.labour_rate_minor > 0 && visit.timeEntries.length === 0;
   const contactName = site.contact_name ?? "";
   const form = useForm({
     defaultValues: {
@@ -53,6 +56,10 @@ export function SignatureForm({ visit, isComplete }) {
   function updateReport() {
     updateDraft();
     form.resetField("strokes");
+  }
+
+  function openTimeTab() {
+    navigation.popTo("Intervention", { interventionId: draft.interventionId, tab: "time" });
   }
 
   async function confirmSignature(values) {
@@ -82,6 +89,13 @@ export function SignatureForm({ visit, isComplete }) {
           tone="warning"
           message={t("signature.outdated")}
           action={isComplete && { label: t("signature.updateReport"), onPress: updateReport }}
+        />
+      )}
+      {isLabourMissing && (
+        <Banner
+          tone="warning"
+          message={t("signature.noTime")}
+          action={{ label: t("time.add"), onPress: openTimeTab }}
         />
       )}
       <ReportSummaryCard draft={draft} imagesQuery={imagesQuery} />

@@ -98,7 +98,11 @@ test("a file that is added and removed offline leaves nothing to send", async ({
 });
 
 test("a failed upload succeeds after Retry", async ({ technician }) => {
-  await page.route("**/api/attachments", (route) => route.fulfill({ status: 413 }), { times: 1 });
+  const refusal = {
+    status: 413,
+    json: { code: "file_too_large", message: "Refused", details: {} },
+  };
+  await page.route("**/api/attachments", (route) => route.fulfill(refusal), { times: 1 });
   await pickFile(page, "Document", MANUAL);
 
   await pressButton(page, "Upload failed. Retry");

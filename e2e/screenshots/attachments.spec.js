@@ -14,6 +14,7 @@ test("the attachments of an intervention", async ({ admin, technician, openDevic
   const goBack = () => pressButton(page, t("common.back"));
   const pickDocument = (file) => pickFile(page, t("attachments.kinds.document"), file);
   await openAttachmentsTab(page, t);
+  await page.getByText(t("attachments.emptyTitle")).waitFor();
   await captureScreen(page, "attachments-empty");
 
   const photo = await createRotatedPhoto(page);
@@ -26,9 +27,11 @@ test("the attachments of an intervention", async ({ admin, technician, openDevic
   await captureScreen(page, "attachments-offline");
 
   await pressButton(page, t("attachments.photoNumber", { number: 1 }));
+  await page.getByRole("img", { name: photo.name }).locator("img").waitFor();
   await captureScreen(page, "attachments-photo");
   await goBack();
   await page.getByText("Pump noise.wav").click();
+  await page.getByRole("button", { name: t("attachments.play"), exact: true }).waitFor();
   await captureScreen(page, "attachments-audio");
   await goBack();
   await page.getByText(MANUAL.name).click();

@@ -9,7 +9,9 @@ export async function captureScreen(page, name) {
   const variantName = test.info().project.name || "e2e";
   await page.evaluate(async () => {
     await document.fonts.ready;
-    await Promise.allSettled([...document.images].map((image) => image.decode()));
+    // A lazy image on a covered screen never loads.
+    const images = [...document.images].filter((image) => image.checkVisibility());
+    await Promise.allSettled(images.map((image) => image.decode()));
   });
   await page.screenshot({
     path: path.join(ROOT_DIRECTORY, "artifacts/screenshots", variantName, `${name}.png`),

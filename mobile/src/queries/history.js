@@ -64,9 +64,9 @@ export async function listEquipmentHistory(store, { equipment, limit }) {
 }
 
 /** Pages through the store and the server together. */
-function combineHistory(storeQuery, serverQuery) {
+/** The paging state of a list that a store query shows and a server query fills. */
+export function combinePaging(storeQuery, serverQuery) {
   return {
-    interventions: storeQuery.data ?? [],
     isLoading: storeQuery.isPending || serverQuery.isFetching,
     // The server does not know a row whose insert is still in the outbox.
     isIncomplete: serverQuery.isError && serverQuery.error.code !== "not_found",
@@ -77,6 +77,10 @@ function combineHistory(storeQuery, serverQuery) {
       if (serverQuery.hasNextPage) serverQuery.fetchNextPage();
     },
   };
+}
+
+function combineHistory(storeQuery, serverQuery) {
+  return { interventions: storeQuery.data ?? [], ...combinePaging(storeQuery, serverQuery) };
 }
 
 export function useSiteHistory(siteId) {

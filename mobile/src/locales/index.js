@@ -5,6 +5,7 @@ import arAttachments from "./ar/attachments.json";
 import arChecklistTemplates from "./ar/checklistTemplates.json";
 import arCommon from "./ar/common.json";
 import arEquipment from "./ar/equipment.json";
+import arFloorPlans from "./ar/floorPlans.json";
 import arImports from "./ar/imports.json";
 import arInspections from "./ar/inspections.json";
 import arInterventions from "./ar/interventions.json";
@@ -26,6 +27,7 @@ import enAttachments from "./en/attachments.json";
 import enChecklistTemplates from "./en/checklistTemplates.json";
 import enCommon from "./en/common.json";
 import enEquipment from "./en/equipment.json";
+import enFloorPlans from "./en/floorPlans.json";
 import enImports from "./en/imports.json";
 import enInspections from "./en/inspections.json";
 import enInterventions from "./en/interventions.json";
@@ -52,6 +54,7 @@ export const translations = {
     arChecklistTemplates,
     arCommon,
     arEquipment,
+    arFloorPlans,
     arImports,
     arInspections,
     arInterventions,
@@ -76,6 +79,7 @@ export const translations = {
     enChecklistTemplates,
     enCommon,
     enEquipment,
+    enFloorPlans,
     enImports,
     enInspections,
     enInterventions,

@@ -1,5 +1,6 @@
 import { accountsRoutes } from "./accountsRoutes";
 import { attachmentRoutes } from "./attachmentRoutes";
+import { floorPlanRoutes } from "./floorPlanRoutes";
 import { importsRoutes } from "./importsRoutes";
 import { interventionRoutes } from "./interventionRoutes";
 import { menuRoutes } from "./menuRoutes";
@@ -14,6 +15,7 @@ import { syncRoutes } from "./syncRoutes";
 export const routes = {
   ...accountsRoutes,
   ...attachmentRoutes,
+  ...floorPlanRoutes,
   ...importsRoutes,
   ...interventionRoutes,
   ...menuRoutes,

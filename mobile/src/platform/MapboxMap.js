@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import {
   buildPinFeature,
   buildPointFeature,
+  CLUSTER_LABEL_PREFIX,
   CLUSTER_TONES,
   getFeatureLocation,
   toCoordinates,
@@ -58,7 +59,12 @@ function buildLayerStyles({ colors, tones, typography }) {
       circleColor: ["case", IS_CLUSTER, clusterColor, pinColor],
     },
     label: {
-      textField: ["to-string", ["coalesce", ["get", "point_count_abbreviated"], ["get", "label"]]],
+      textField: [
+        "case",
+        IS_CLUSTER,
+        ["concat", CLUSTER_LABEL_PREFIX, ["get", "point_count_abbreviated"]],
+        ["to-string", ["get", "label"]],
+      ],
       textSize,
       textColor: colors.onBrand,
       textAllowOverlap: true,

@@ -19,7 +19,12 @@ import { createUseStyles } from "../../styles";
 import { Column, IconButton } from "../common";
 import { MapGrid } from "./MapGrid";
 import { MapMarker, UserMarker } from "./MapMarker";
-import { buildPinFeature, CLUSTER_TONES, getFeatureLocation } from "./pinFeatures";
+import {
+  buildPinFeature,
+  CLUSTER_LABEL_PREFIX,
+  CLUSTER_TONES,
+  getFeatureLocation,
+} from "./pinFeatures";
 
 function buildClusterIndex(pins) {
   return new Supercluster({
@@ -90,7 +95,7 @@ function MapSurface({ size, pins, selectedPinId, userLocation, center, onPinPres
           key={properties.cluster_id}
           offset={offset}
           name={t("map.cluster", { pinCount: properties.point_count })}
-          label={String(properties.point_count_abbreviated)}
+          label={`${CLUSTER_LABEL_PREFIX}${properties.point_count_abbreviated}`}
           tone={CLUSTER_TONES[properties.urgency]}
           onPress={expandCluster}
         />

@@ -12,6 +12,9 @@
 /** A cluster takes the tone of its most urgent pin: the one with the highest index here. */
 export const CLUSTER_TONES = ["brand", "warning", "error"];
 
+/** Tells the size of a cluster from the number of a stop. */
+export const CLUSTER_LABEL_PREFIX = "×";
+
 export function toCoordinates({ lat, lng }) {
   return [lng, lat];
 }

@@ -19,5 +19,10 @@ app.conf.update(
             "task": "delete_expired_credentials",
             "schedule": crontab(minute="17"),
         },
+        # Hourly, because the week starts at a different instant in each time zone.
+        "enqueue_weekly_digests": {
+            "task": "enqueue_weekly_digests",
+            "schedule": crontab(minute="5"),
+        },
     },
 )

@@ -1,5 +1,5 @@
 """Importing this package registers every Celery task."""
 
-from roundbook.tasks import accounts, deliveries
+from roundbook.tasks import accounts, deliveries, digests
 
-__all__ = ["accounts", "deliveries"]
+__all__ = ["accounts", "deliveries", "digests"]

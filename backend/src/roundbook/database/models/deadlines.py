@@ -36,6 +36,7 @@ class Defect(SyncedRow):
         build_reference("raised_by", "users"),
         build_reference("raised_intervention_id", "interventions"),
         build_reference("resolved_intervention_id", "interventions"),
+        build_reference("dismissed_by", "users"),
         Index("ix_defects_open", "org_id", postgresql_where=text("resolved_at IS NULL")),
     )
 
@@ -49,10 +50,13 @@ class Defect(SyncedRow):
     # Set when a technician marks the defect repaired; signing that intervention sets `resolved_at`.
     resolved_intervention_id: Mapped[UUID | None] = mapped_column(index=True)
     resolved_at: Mapped[datetime | None]
+    # Set with `resolved_at` when the office closes the defect without a signed repair.
+    dismissed_by: Mapped[UUID | None]
+    dismissal_reason: Mapped[str | None]
 
 
 class DigestDelivery(Base):
-    """Records that a user's digest for one week was mailed."""
+    """Records that a user's digest for one week was mailed, or had nothing to report."""
 
     __tablename__ = "digest_deliveries"
     __table_args__ = (build_reference("user_id", "users"),)

@@ -1,0 +1,21 @@
+import json
+from datetime import date
+from pathlib import Path
+
+import pytest
+
+from roundbook.domain.unit_states import list_unit_states
+
+VECTORS = json.loads((Path(__file__).parents[3] / "contract" / "unit-states.json").read_bytes())
+
+
+@pytest.mark.parametrize("vector", VECTORS)
+def test_unit_states(vector):
+    states = list_unit_states(
+        earliest_due=date.fromisoformat(vector["earliest_due"]),
+        today=date.fromisoformat(vector["today"]),
+        has_open_defect=vector["has_open_defect"],
+        last_outcome=vector["last_outcome"],
+    )
+
+    assert states == vector["expected"]

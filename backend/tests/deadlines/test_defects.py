@@ -19,7 +19,9 @@ def update_defect(client, defect, **payload):
     return client.push_entry(build_entry("defects", "update", payload, defect.id))
 
 
-def test_safety_manager_raises_a_defect_with_a_photo(organisation, safety_manager_client, equipment):
+def test_safety_manager_raises_a_defect_with_a_photo(
+    organisation, safety_manager_client, equipment
+):
     raise_defect(safety_manager_client, equipment, photos=[build_file_metadata()])
 
     [defect] = organisation.get_rows(Defect)
@@ -37,7 +39,9 @@ def test_invalid_defect_is_rejected(technician_client, equipment, fields):
     assert result["status"] == "rejected"
 
 
-def test_defect_on_another_organisations_equipment_is_rejected(technician_client, other_organisation):
+def test_defect_on_another_organisations_equipment_is_rejected(
+    technician_client, other_organisation
+):
     result = raise_defect(technician_client, other_organisation.add_equipment())
 
     assert result["error"]["code"] == "not_found"

@@ -3,8 +3,8 @@ from datetime import UTC, date, datetime, timedelta
 import pytest
 
 from roundbook.controllers.digests import get_week_start
-from roundbook.database.models import DigestDelivery, EquipmentDeadline, User
 from roundbook.database.base import db
+from roundbook.database.models import DigestDelivery, EquipmentDeadline, User
 
 PAST_DATE = date(2020, 1, 1)
 DISTANT_DATE = date(2150, 1, 1)
@@ -77,7 +77,9 @@ def test_digest_that_failed_is_sent_by_the_next_run(send_digests, mailbox):
 
 @pytest.mark.usefixtures("overdue_unit")
 @pytest.mark.parametrize("values", [{"is_digest_enabled": False}, {"active": False}])
-def test_opted_out_or_inactive_user_gets_no_digest(organisation, send_digests, safety_manager_client, values):
+def test_opted_out_or_inactive_user_gets_no_digest(
+    organisation, send_digests, safety_manager_client, values
+):
     organisation.update_row(User, safety_manager_client.user.id, **values)
 
     assert send_digests() == []

@@ -1,6 +1,7 @@
 import { deriveInterventionId } from "../domain/derivedIds";
 import { buildInspection } from "../domain/inspections";
 import { getStopCoverage } from "../domain/stops";
+import { listSiteEquipmentWithDeadlines } from "../queries/equipmentDeadlines";
 import { getCurrentChecklistVersionIds } from "../queries/inspections";
 import { buildInsertPatch, buildUpdatePatch } from "../sync/patches";
 
@@ -61,9 +62,7 @@ export async function startStop(store, { stop, round }) {
   }
   if (intervention) return id;
 
-  const siteEquipment = await store.queryRows("SELECT data FROM equipment WHERE site_id = ?", [
-    stop.site_id,
-  ]);
+  const siteEquipment = await listSiteEquipmentWithDeadlines(store, stop.site_id);
   const { equipment } = getStopCoverage({ stop, roundDate: round.date, siteEquipment });
   return enqueueStart(store, {
     fields: { id, site_id: stop.site_id, round_stop_id: stop.id },

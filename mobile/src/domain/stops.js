@@ -1,5 +1,6 @@
 import { addDaysToDate, DUE_SOON_DAY_COUNT } from "./dates";
 import { isOfficeRole } from "./roles";
+import { getEarliestDue } from "./unitStates";
 
 /**
  * Selects the equipment that a stop covers, in the order of `siteEquipment`.
@@ -9,7 +10,8 @@ import { isOfficeRole } from "./roles";
  * @param {object} options
  * @param {{ equipment_ids?: string[] | null }} options.stop
  * @param {string} options.roundDate
- * @param {object[]} options.siteEquipment Every equipment row of the site, retired ones included.
+ * @param {object[]} options.siteEquipment Every equipment row of the site, retired ones included,
+ *   each with `further_due`.
  * @returns {{ basis: "picked" | "due" | "all", equipment: object[] }}
  */
 export function getStopCoverage({ stop, roundDate, siteEquipment }) {
@@ -20,13 +22,13 @@ export function getStopCoverage({ stop, roundDate, siteEquipment }) {
   if (pickedEquipment.length > 0) return { basis: "picked", equipment: pickedEquipment };
 
   const lastDueDate = getLastCoveredDueDate(roundDate);
-  const dueEquipment = activeEquipment.filter((equipment) => equipment.next_due <= lastDueDate);
+  const dueEquipment = activeEquipment.filter((equipment) => getEarliestDue(equipment) <= lastDueDate);
   if (dueEquipment.length > 0) return { basis: "due", equipment: dueEquipment };
 
   return { basis: "all", equipment: activeEquipment };
 }
 
-/** Returns the latest `next_due` that a stop on `roundDate` covers as due. */
+/** Returns the latest due date that a stop on `roundDate` covers as due. */
 export function getLastCoveredDueDate(roundDate) {
   return addDaysToDate(roundDate, DUE_SOON_DAY_COUNT);
 }

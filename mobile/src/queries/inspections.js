@@ -4,6 +4,7 @@ import uniq from "lodash/uniq";
 
 import { compareAnswers, getCurrentAnswers } from "../domain/checklists";
 import { compareUnits, summarizeInspection } from "../domain/inspections";
+import { FURTHER_DUE_COLUMN } from "./equipmentDeadlines";
 import { useStoreQuery } from "./storeQuery";
 
 const UNIT_TABLES = [
@@ -123,10 +124,11 @@ export function useChecklist(inspectionId) {
 export function useInspectableEquipment(siteId) {
   return useStoreQuery({
     key: ["inspectableEquipment", siteId],
-    tables: ["equipment"],
+    tables: ["equipment", "equipment_deadlines"],
     read: (store) =>
       store.queryRows(
-        "SELECT data FROM equipment WHERE site_id = ? AND retired_on IS NULL ORDER BY sort_index, id",
+        `SELECT data, ${FURTHER_DUE_COLUMN} FROM equipment AS e
+         WHERE site_id = ? AND retired_on IS NULL ORDER BY sort_index, id`,
         [siteId ?? null],
       ),
   });

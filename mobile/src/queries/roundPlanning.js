@@ -1,12 +1,13 @@
 import partition from "lodash/partition";
 
 import { getStopCoverage, isStopFinished } from "../domain/stops";
+import { listSiteEquipmentWithDeadlines } from "./equipmentDeadlines";
 import { listUnfinishedRounds, ROUND_TABLES } from "./rounds";
 import { useStoreQuery } from "./storeQuery";
 
 /**
- * Lists the sites with equipment due by `lastDueDate` that no remaining stop up to that date
- * covers. A stop without picked equipment counts for its whole site.
+ * Lists the sites with a routine or further deadline by `lastDueDate` that no remaining stop up to
+ * that date covers. A stop without picked equipment counts for its whole site.
  * @returns {Promise<import("../domain/roundPlanner").DueSite[]>}
  */
 export async function listUnplannedDueSites(store, lastDueDate) {
@@ -16,13 +17,21 @@ export async function listUnplannedDueSites(store, lastDueDate) {
     .filter((stop) => !isStopFinished(stop.state));
   const [pickedStops, wholeSiteStops] = partition(stops, (stop) => stop.equipment_ids);
   return store.queryRows(
-    `SELECT site.data AS site_data, count(*) AS equipmentCount,
-       min(equipment.next_due) AS earliestDueDate
-     FROM sites AS site CROSS JOIN equipment ON equipment.site_id = site.id
-     WHERE site.retired_on IS NULL AND equipment.retired_on IS NULL AND equipment.next_due <= ?
-       AND site.id NOT IN (SELECT value FROM json_each(?))
-       AND equipment.id NOT IN (SELECT value FROM json_each(?))
-     GROUP BY site.id`,
+    `WITH due AS (
+       SELECT e.site_id, e.id, e.next_due
+       FROM sites CROSS JOIN equipment AS e ON e.site_id = sites.id
+       WHERE e.retired_on IS NULL AND e.next_due <= ?1
+       UNION ALL SELECT e.site_id, e.id, d.next_due
+       FROM equipment_deadlines AS d CROSS JOIN equipment AS e ON e.id = d.equipment_id
+       WHERE e.retired_on IS NULL AND d.next_due <= ?1
+     ), due_sites AS MATERIALIZED (
+       SELECT site_id, count(DISTINCT id) AS equipmentCount, min(next_due) AS earliestDueDate
+       FROM due WHERE site_id NOT IN (SELECT value FROM json_each(?2))
+         AND id NOT IN (SELECT value FROM json_each(?3))
+       GROUP BY site_id
+     )
+     SELECT site.data AS site_data, equipmentCount, earliestDueDate
+     FROM due_sites CROSS JOIN sites AS site ON site.id = site_id WHERE site.retired_on IS NULL`,
     [
       lastDueDate,
       JSON.stringify(wholeSiteStops.map((stop) => stop.site_id)),
@@ -34,7 +43,7 @@ export async function listUnplannedDueSites(store, lastDueDate) {
 export function useUnplannedDueSites(lastDueDate) {
   return useStoreQuery({
     key: ["unplannedDueSites", lastDueDate],
-    tables: [...ROUND_TABLES, "equipment"],
+    tables: [...ROUND_TABLES, "equipment", "equipment_deadlines"],
     read: (store) => listUnplannedDueSites(store, lastDueDate),
     keepsPreviousData: true,
   });
@@ -44,12 +53,8 @@ export function useUnplannedDueSites(lastDueDate) {
 export function useStopCoverage(stop, roundDate) {
   const { data: siteEquipment } = useStoreQuery({
     key: ["stopSiteEquipment", stop.site_id],
-    tables: ["equipment"],
-    read: (store) =>
-      store.queryRows(
-        "SELECT data FROM equipment WHERE site_id = ? ORDER BY system_id, sort_index, serial, id",
-        [stop.site_id],
-      ),
+    tables: ["equipment", "equipment_deadlines"],
+    read: (store) => listSiteEquipmentWithDeadlines(store, stop.site_id),
   });
   if (!siteEquipment) return null;
   return { ...getStopCoverage({ stop, roundDate, siteEquipment }), siteEquipment };

@@ -14,6 +14,7 @@ const DATE_STYLES = {
   weekday: { weekday: "long", day: "numeric", month: "long" },
   weekdayShort: { weekday: "short", day: "numeric", month: "short" },
   month: { month: "long", year: "numeric" },
+  monthNarrow: { month: "narrow" },
 };
 const TIME_STYLE = { hour: "2-digit", minute: "2-digit", hourCycle: "h23" };
 const DATE_ONLY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;

@@ -82,7 +82,9 @@ def list_digest_units(org_id: UUID, today: date) -> list[DigestUnit]:
         .with_only_columns(
             Site.name.label("site_name"),
             Equipment.type,
-            func.coalesce(Equipment.qr_code, Equipment.barcode, Equipment.serial).label("identifier"),
+            func.coalesce(Equipment.qr_code, Equipment.barcode, Equipment.serial).label(
+                "identifier"
+            ),
             Equipment.last_outcome,
             earliest_due.label("earliest_due"),
             has_open_defect.label("has_open_defect"),

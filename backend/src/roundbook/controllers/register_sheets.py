@@ -85,7 +85,9 @@ def _generate_report_rows(register: RegisterResponse, language: Language) -> Row
 def build_register_sheets(register: RegisterResponse, language: Language) -> list[Sheet]:
     texts = REGISTER_TEXTS[language]
 
-    def build_sheet(name_key: str, header_keys: Iterable[str], rows: Iterable[Sequence[Cell]]) -> Sheet:
+    def build_sheet(
+        name_key: str, header_keys: Iterable[str], rows: Iterable[Sequence[Cell]]
+    ) -> Sheet:
         header = [texts[key] for key in header_keys]
         return Sheet(texts[name_key], header, rows, is_right_to_left=language is Language.AR)
 
@@ -109,7 +111,14 @@ def build_register_sheets(register: RegisterResponse, language: Language) -> lis
         ),
         build_sheet(
             "defects",
-            (*UNIT_HEADER_KEYS, "severity", "description", "raised_on", "resolved_on", "dismissal_reason"),
+            (
+                *UNIT_HEADER_KEYS,
+                "severity",
+                "description",
+                "raised_on",
+                "resolved_on",
+                "dismissal_reason",
+            ),
             _generate_defect_rows(register, language),
         ),
         build_sheet(

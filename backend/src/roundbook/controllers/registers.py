@@ -99,7 +99,9 @@ def _read_equipment(
         select(Equipment, System.name)
         .join(System, and_(System.id == Equipment.system_id, System.org_id == Equipment.org_id))
         .where(Equipment.org_id == site.org_id)
-        .where(((Equipment.site_id == site.id) & was_in_service) | is_in_ids(Equipment.id, checked_ids))
+        .where(
+            ((Equipment.site_id == site.id) & was_in_service) | is_in_ids(Equipment.id, checked_ids)
+        )
         .order_by(System.name, System.id, Equipment.sort_index, Equipment.id)
     )
     return [(equipment, system_name) for equipment, system_name in db.session.execute(statement)]

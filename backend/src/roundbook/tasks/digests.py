@@ -56,9 +56,13 @@ def _build_sections(units: list[DigestUnit], language: Language) -> list[dict[st
     return sections
 
 
-def _send_digest(user: User, organisation: Organisation, units: list[DigestUnit], today: date) -> None:
+def _send_digest(
+    user: User, organisation: Organisation, units: list[DigestUnit], today: date
+) -> None:
     texts = {
-        key: DIGEST_TEXTS[user.language][key].format(organisation_name=organisation.name, today=today)
+        key: DIGEST_TEXTS[user.language][key].format(
+            organisation_name=organisation.name, today=today
+        )
         for key in ("subject", "title", "introduction", "opt_out")
     }
     try:

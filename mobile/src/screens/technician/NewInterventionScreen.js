@@ -7,6 +7,7 @@ import { Banner, Card } from "../../components/common";
 import { buildFieldRules, FormField, FormScreen, FormSwitchField } from "../../components/forms";
 import { SitePicker } from "../../components/forms/SitePicker";
 import { getLastCoveredDueDate } from "../../domain/stops";
+import { getEarliestDue } from "../../domain/unitStates";
 import { useAction } from "../../hooks/useAction";
 import { useInspectableEquipment } from "../../queries/inspections";
 import { useMovedWork } from "../../queries/movedWork";
@@ -57,7 +58,7 @@ export function NewInterventionScreen({ navigation, route }) {
   const { data: site } = useRow("sites", fixedSiteId);
   const siteEquipment = useInspectableEquipment(siteId).data ?? [];
   const lastDueDate = getLastCoveredDueDate(useToday());
-  const dueIds = siteEquipment.filter((row) => row.next_due <= lastDueDate).map(({ id }) => id);
+  const dueIds = siteEquipment.filter((row) => getEarliestDue(row) <= lastDueDate).map(({ id }) => id);
   const selectedIds = pickedIds ?? dueIds;
 
   async function startIntervention({ isBillable }) {

@@ -18,6 +18,7 @@ import { useRoundText } from "../../../components/rounds/useRoundText";
 import { getEquipmentIconName, getEquipmentIdentifier } from "../../../domain/equipment";
 import { foldSearchText } from "../../../domain/searchText";
 import { getStopCoverage } from "../../../domain/stops";
+import { getEarliestDue } from "../../../domain/unitStates";
 import { useFormat } from "../../../hooks/useFormat";
 import { joinDetails } from "../../../utils/formatter";
 
@@ -107,7 +108,7 @@ export function CoverageSheet(props) {
 function EquipmentOption({ equipment, isCovered, onPress }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const dueText = t("rounds.coverage.nextDue", { date: formatDate(equipment.next_due, "medium") });
+  const dueText = t("rounds.coverage.nextDue", { date: formatDate(getEarliestDue(equipment), "medium") });
   return (
     <ListRow
       role="checkbox"

@@ -12,6 +12,7 @@ import {
   NoMatchState,
   QueryState,
 } from "../../../components/common";
+import { SiteDefectsCard } from "../../../components/deadlines/SiteDefectsCard";
 import { EquipmentPickerSheet } from "../../../components/forms/EquipmentPicker";
 import { CollectPaymentButton } from "../../../components/money/CollectPaymentButton";
 import { filterUnits } from "../../../domain/inspections";
@@ -76,6 +77,7 @@ function UnitList({ units, intervention, isEditable, collaborators, onAddEquipme
         <Banner tone="neutral" icon="eye-outline" message={t("interventions.viewOnly")} />
       )}
       <RelatedRecords intervention={intervention} />
+      {isUnfinished(intervention) && <SiteDefectsCard intervention={intervention} />}
       <ChecklistToolbar
         intervention={intervention}
         isEditable={isEditable}

@@ -1006,6 +1006,15 @@ def upgrade() -> None:
         sa.Column("raised_intervention_id", sa.Uuid(), nullable=True),
         sa.Column("resolved_intervention_id", sa.Uuid(), nullable=True),
         sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("dismissed_by", sa.Uuid(), nullable=True),
+        sa.Column("dismissal_reason", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["dismissed_by", "org_id"],
+            ["users.id", "users.org_id"],
+            name=op.f("fk_defects_dismissed_by"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
         sa.ForeignKeyConstraint(
             ["equipment_id", "org_id"],
             ["equipment.id", "equipment.org_id"],

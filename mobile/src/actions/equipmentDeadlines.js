@@ -25,6 +25,8 @@ export async function setDeadlineFulfilled(store, { inspectionId, deadlineId, is
   const deadlines = await listEquipmentDeadlines(store, inspection.equipment_id);
   const fulfilledIds = deadlines
     .map(({ id }) => id)
-    .filter((id) => (id === deadlineId ? isFulfilled : inspection.fulfilled_deadline_ids.includes(id)));
+    .filter((id) =>
+      id === deadlineId ? isFulfilled : inspection.fulfilled_deadline_ids.includes(id),
+    );
   await updateInspection(store, inspectionId, { fulfilled_deadline_ids: fulfilledIds });
 }

@@ -22,7 +22,9 @@ export function buildReadingTrends(inspections) {
 
 /** Returns a value axis that holds every reading and the limits of `item`, with a margin. */
 export function getTrendAxis(readings, item) {
-  const values = [...readings.map(({ value }) => value), item.min, item.max].filter(Number.isFinite);
+  const values = [...readings.map(({ value }) => value), item.min, item.max].filter(
+    Number.isFinite,
+  );
   const [lowest, highest] = [Math.min(...values), Math.max(...values)];
   const margin = (highest - lowest) * 0.2 || 1;
   return { bottom: lowest - margin, top: highest + margin };

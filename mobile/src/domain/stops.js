@@ -22,7 +22,9 @@ export function getStopCoverage({ stop, roundDate, siteEquipment }) {
   if (pickedEquipment.length > 0) return { basis: "picked", equipment: pickedEquipment };
 
   const lastDueDate = getLastCoveredDueDate(roundDate);
-  const dueEquipment = activeEquipment.filter((equipment) => getEarliestDue(equipment) <= lastDueDate);
+  const dueEquipment = activeEquipment.filter(
+    (equipment) => getEarliestDue(equipment) <= lastDueDate,
+  );
   if (dueEquipment.length > 0) return { basis: "due", equipment: dueEquipment };
 
   return { basis: "all", equipment: activeEquipment };

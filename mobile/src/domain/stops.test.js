@@ -17,6 +17,12 @@ describe("getStopCoverage", () => {
     });
   });
 
+  test("covers a unit whose further deadline is due", () => {
+    const dueForOverhaul = { ...dueLater, id: "overhaul", further_due: "2027-02-10" };
+
+    expect(getCoverage([dueLater, dueForOverhaul]).equipment).toEqual([dueForOverhaul]);
+  });
+
   test("covers all active equipment when none is due", () => {
     expect(getCoverage([dueLater, retired])).toEqual({ basis: "all", equipment: [dueLater] });
   });

@@ -23,7 +23,9 @@ function FurtherDeadlineRow({ deadline, onPress }) {
       tone={nextDue ? UNIT_STATE_TONES[getDeadlineBucket(nextDue, today)] : "neutral"}
       title={deadline.label}
       subtitle={joinDetails(
-        monthCount ? t("furtherDeadlines.interval", { count: monthCount }) : t("furtherDeadlines.once"),
+        monthCount
+          ? t("furtherDeadlines.interval", { count: monthCount })
+          : t("furtherDeadlines.once"),
         lastDone && t("equipment.lastDone", { date: formatDate(lastDone, "medium") }),
       )}
       trailing={

@@ -58,7 +58,9 @@ export function TrendChart({ readings, item, label }) {
             cx={getX(index)}
             cy={getY(reading.value)}
             r={POINT_RADIUS}
-            fill={getRangeViolation(reading.item, reading.value) ? colors.errorText : colors.brandText}
+            fill={
+              getRangeViolation(reading.item, reading.value) ? colors.errorText : colors.brandText
+            }
             stroke={colors.surface}
             strokeWidth={2}
           />

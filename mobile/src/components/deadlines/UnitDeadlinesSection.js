@@ -36,7 +36,9 @@ export function UnitDeadlinesSection({ inspection, equipment, isEditable }) {
             color={isChecked ? "brandText" : "inputBorder"}
           />
         }
-        trailing={isEditable && deadline.next_due && <DueChip dueDate={deadline.next_due} today={today} />}
+        trailing={
+          isEditable && deadline.next_due && <DueChip dueDate={deadline.next_due} today={today} />
+        }
         onPress={isEditable ? () => setFulfilled.run(input) : undefined}
       />
     );

@@ -57,7 +57,10 @@ function renderStates(unit, { formatDay, t }) {
 }
 
 function renderSchedule(unit, { register, formatDay, t }) {
-  const deadlines = [{ label: t("register.nextCheck"), next_due: unit.next_due }, ...unit.deadlines];
+  const deadlines = [
+    { label: t("register.nextCheck"), next_due: unit.next_due },
+    ...unit.deadlines,
+  ];
   const renderDeadline = ({ label, next_due: nextDue }) =>
     html`<span class="${nextDue < register.issued_on && "late"}"
       >${renderText(label)}: <strong>${formatDay(nextDue)}</strong></span

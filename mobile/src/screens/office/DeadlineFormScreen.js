@@ -41,7 +41,12 @@ function DeleteButton({ deadline, onDeleted }) {
   }
 
   return (
-    <Button variant="dangerTinted" icon="trash-outline" label={t("furtherDeadlines.delete")} onPress={confirmDeletion} />
+    <Button
+      variant="dangerTinted"
+      icon="trash-outline"
+      label={t("furtherDeadlines.delete")}
+      onPress={confirmDeletion}
+    />
   );
 }
 
@@ -81,10 +86,18 @@ function DeadlineForm({ navigation, title, equipmentId, deadline }) {
 
   return (
     <FormScreen title={title} form={form} onSubmit={saveDeadline}>
-      <FormTextField name="label" label={t("furtherDeadlines.label")} rules={getFieldRules(SCHEMA_NAME, "label")} />
+      <FormTextField
+        name="label"
+        label={t("furtherDeadlines.label")}
+        rules={getFieldRules(SCHEMA_NAME, "label")}
+      />
       <FilterChipRow>
         {LABEL_KEYS.map((key) => t(`starterChecklists.deadlines.${key}`)).map((label) => (
-          <FilterChip key={label} label={label} onPress={() => form.setValue("label", label, CHANGE_OPTIONS)} />
+          <FilterChip
+            key={label}
+            label={label}
+            onPress={() => form.setValue("label", label, CHANGE_OPTIONS)}
+          />
         ))}
       </FilterChipRow>
       <FormNumberField
@@ -120,7 +133,12 @@ export function DeadlineFormScreen({ navigation, route }) {
   return (
     <EditedRowLoader table="equipment_deadlines" rowId={deadlineId} title={title}>
       {(deadline) => (
-        <DeadlineForm navigation={navigation} title={title} equipmentId={equipmentId} deadline={deadline} />
+        <DeadlineForm
+          navigation={navigation}
+          title={title}
+          equipmentId={equipmentId}
+          deadline={deadline}
+        />
       )}
     </EditedRowLoader>
   );

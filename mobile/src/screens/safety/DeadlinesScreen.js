@@ -28,7 +28,11 @@ function NoEquipmentState() {
   const { t } = useTranslation();
   if (!useHasFinishedFirstPull()) return <Skeleton />;
   return (
-    <EmptyState icon="alarm" title={t("deadlines.emptyTitle")} message={t("deadlines.emptyMessage")} />
+    <EmptyState
+      icon="alarm"
+      title={t("deadlines.emptyTitle")}
+      message={t("deadlines.emptyMessage")}
+    />
   );
 }
 

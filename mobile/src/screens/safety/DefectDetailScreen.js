@@ -53,7 +53,12 @@ function OfficeActions({ defect }) {
   return (
     <>
       {getDefectStatus(defect) === "dismissed" && (
-        <Button variant="secondary" icon="refresh" label={t("defects.reopen")} onPress={() => reopen.run(defect.id)} />
+        <Button
+          variant="secondary"
+          icon="refresh"
+          label={t("defects.reopen")}
+          onPress={() => reopen.run(defect.id)}
+        />
       )}
       {!defect.resolved_at && (
         <Button
@@ -63,7 +68,9 @@ function OfficeActions({ defect }) {
           onPress={() => setIsDismissing(true)}
         />
       )}
-      {isDismissing && <DismissalSheet defectId={defect.id} onClose={() => setIsDismissing(false)} />}
+      {isDismissing && (
+        <DismissalSheet defectId={defect.id} onClose={() => setIsDismissing(false)} />
+      )}
     </>
   );
 }

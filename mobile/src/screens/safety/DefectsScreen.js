@@ -28,8 +28,16 @@ export function DefectsScreen({ route }) {
     <>
       <SearchField value={searchText} onChange={setSearchText} placeholder={t("defects.search")} />
       <FilterChipRow>
-        <FilterChip label={t("defects.open.filter")} isSelected={!isClosed} onPress={() => setIsClosed(false)} />
-        <FilterChip label={t("defects.closed.filter")} isSelected={isClosed} onPress={() => setIsClosed(true)} />
+        <FilterChip
+          label={t("defects.open.filter")}
+          isSelected={!isClosed}
+          onPress={() => setIsClosed(false)}
+        />
+        <FilterChip
+          label={t("defects.closed.filter")}
+          isSelected={isClosed}
+          onPress={() => setIsClosed(true)}
+        />
         <SiteFilterChip siteId={siteId} onChange={setSiteId} />
       </FilterChipRow>
     </>
@@ -54,7 +62,8 @@ export function DefectsScreen({ route }) {
           )}
           empty={emptyState}
           footer={
-            isClosed && defects.length > 0 && <Text variant="caption">{t("defects.closed.message")}</Text>
+            isClosed &&
+            defects.length > 0 && <Text variant="caption">{t("defects.closed.message")}</Text>
           }
           onEndReached={defectsQuery.fetchNextPage}
         />

@@ -43,7 +43,11 @@ export function RaiseDefectScreen({ navigation, route }) {
   return (
     <EditedRowLoader table="equipment" rowId={equipmentId} title={t("defects.raise")}>
       {(equipment) => (
-        <RaiseDefectForm navigation={navigation} equipment={equipment} interventionId={interventionId} />
+        <RaiseDefectForm
+          navigation={navigation}
+          equipment={equipment}
+          interventionId={interventionId}
+        />
       )}
     </EditedRowLoader>
   );

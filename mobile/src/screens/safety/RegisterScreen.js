@@ -121,15 +121,26 @@ export function RegisterScreen({ route }) {
   const pdfSource = register && buildPdfSource(register, { language: i18n.language, t });
 
   return (
-    <Screen isNarrow title={t("register.title")} footer={pdfSource && <PdfButtons pdfSource={pdfSource} />}>
+    <Screen
+      isNarrow
+      title={t("register.title")}
+      footer={pdfSource && <PdfButtons pdfSource={pdfSource} />}
+    >
       <SitePicker value={siteId} onChange={setSiteId} />
       <PeriodFields period={period} presets={presets} error={periodError} onChange={setPeriod} />
       {!siteId && (
-        <EmptyState isCompact icon="book" title={t("register.emptyTitle")} message={t("register.emptyMessage")} />
+        <EmptyState
+          isCompact
+          icon="book"
+          title={t("register.emptyTitle")}
+          message={t("register.emptyMessage")}
+        />
       )}
       {request && (
         <QueryState query={registerQuery}>
-          {() => <RegisterSummary register={register} siteId={siteId} fileName={pdfSource.fileName} />}
+          {() => (
+            <RegisterSummary register={register} siteId={siteId} fileName={pdfSource.fileName} />
+          )}
         </QueryState>
       )}
     </Screen>

@@ -58,7 +58,9 @@ export function NewInterventionScreen({ navigation, route }) {
   const { data: site } = useRow("sites", fixedSiteId);
   const siteEquipment = useInspectableEquipment(siteId).data ?? [];
   const lastDueDate = getLastCoveredDueDate(useToday());
-  const dueIds = siteEquipment.filter((row) => getEarliestDue(row) <= lastDueDate).map(({ id }) => id);
+  const dueIds = siteEquipment
+    .filter((row) => getEarliestDue(row) <= lastDueDate)
+    .map(({ id }) => id);
   const selectedIds = pickedIds ?? dueIds;
 
   async function startIntervention({ isBillable }) {

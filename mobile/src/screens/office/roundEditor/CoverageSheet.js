@@ -108,7 +108,9 @@ export function CoverageSheet(props) {
 function EquipmentOption({ equipment, isCovered, onPress }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const dueText = t("rounds.coverage.nextDue", { date: formatDate(getEarliestDue(equipment), "medium") });
+  const dueText = t("rounds.coverage.nextDue", {
+    date: formatDate(getEarliestDue(equipment), "medium"),
+  });
   return (
     <ListRow
       role="checkbox"

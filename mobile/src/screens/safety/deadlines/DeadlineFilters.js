@@ -40,7 +40,11 @@ function TypeSheet({ siteId, onSelect, onClose }) {
   return (
     <OptionSheet
       title={t("deadlines.type")}
-      options={types.map((type) => ({ value: type, label: type, icon: getEquipmentIconName(type) }))}
+      options={types.map((type) => ({
+        value: type,
+        label: type,
+        icon: getEquipmentIconName(type),
+      }))}
       onSelect={onSelect}
       onClose={onClose}
     />
@@ -75,7 +79,11 @@ export function DeadlineFilters({ filter: { siteId, type }, onChange }) {
         onPress={() => navigation.navigate("Defects", { siteId })}
       />
       {isTypeSheetOpen && (
-        <TypeSheet siteId={siteId} onSelect={selectType} onClose={() => setIsTypeSheetOpen(false)} />
+        <TypeSheet
+          siteId={siteId}
+          onSelect={selectType}
+          onClose={() => setIsTypeSheetOpen(false)}
+        />
       )}
     </FilterChipRow>
   );

@@ -20,7 +20,10 @@ export function DefectSummary({ defect }) {
   return (
     <Card>
       <Row isWrapping>
-        <StatusChip {...DEFECT_STATUS_APPEARANCES[status]} label={t(`defects.statuses.${status}`)} />
+        <StatusChip
+          {...DEFECT_STATUS_APPEARANCES[status]}
+          label={t(`defects.statuses.${status}`)}
+        />
         <SeverityChip severity={defect.severity} />
       </Row>
       <Text selectable variant="rowTitle">

@@ -17,7 +17,11 @@ export function PhotosField({ value: sources, onChange }) {
     const label = t("inspections.photoLabel", { number: index + 1 });
     return (
       <Row key={index} gap="xs">
-        <Image source={{ uri: source.sourceUri }} accessibilityLabel={label} style={styles.preview} />
+        <Image
+          source={{ uri: source.sourceUri }}
+          accessibilityLabel={label}
+          style={styles.preview}
+        />
         <IconButton
           variant="danger"
           icon="trash-outline"

@@ -65,12 +65,13 @@ export const SYNCED_TABLES = {
       "site_id, next_due, retired_on",
       "next_due, id, retired_on",
       "type, next_due, retired_on",
+      "last_outcome",
     ],
     sparseIndexes: ["plan_id", "checklist_template_id", ...Object.keys(CODE_COLUMNS)],
   },
   equipment_deadlines: {
     fields: ["equipment_id", "label", "next_due"],
-    indexes: ["equipment_id", "next_due, id"],
+    indexes: ["equipment_id, next_due", "next_due, equipment_id"],
   },
   defects: {
     fields: [
@@ -82,7 +83,8 @@ export const SYNCED_TABLES = {
       "resolved_intervention_id",
       "resolved_at",
     ],
-    indexes: ["equipment_id, resolved_at", "site_id, resolved_at", "raised_at, id"],
+    derived: { search_text: deriveSearchText("description") },
+    indexes: ["equipment_id, resolved_at", "site_id, resolved_at", "resolved_at, equipment_id"],
     sparseIndexes: ["raised_intervention_id", "resolved_intervention_id"],
   },
   checklist_templates: { fields: ["name", "current_version_id", "retired_on"] },

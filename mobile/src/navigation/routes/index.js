@@ -1,5 +1,6 @@
 import { accountsRoutes } from "./accountsRoutes";
 import { attachmentRoutes } from "./attachmentRoutes";
+import { deadlinesRoutes } from "./deadlinesRoutes";
 import { floorPlanRoutes } from "./floorPlanRoutes";
 import { importsRoutes } from "./importsRoutes";
 import { interventionRoutes } from "./interventionRoutes";
@@ -15,6 +16,7 @@ import { syncRoutes } from "./syncRoutes";
 export const routes = {
   ...accountsRoutes,
   ...attachmentRoutes,
+  ...deadlinesRoutes,
   ...floorPlanRoutes,
   ...importsRoutes,
   ...interventionRoutes,

@@ -21,6 +21,11 @@ class ApiError(Exception):
         return {"code": self.code, "message": str(self), "details": self.details}
 
 
+def _escape_nul(text: str) -> str:
+    """A validation error may quote the input, and PostgreSQL cannot store a NUL character."""
+    return text.replace("\x00", "\\0")
+
+
 class InvalidRequestError(ApiError):
     """`fields` maps each dotted field path to its messages."""
 
@@ -30,7 +35,10 @@ class InvalidRequestError(ApiError):
     @classmethod
     def from_validation_error(cls, error: ValidationError) -> "InvalidRequestError":
         items = error.errors(include_url=False, include_input=False)
-        return cls(fields={".".join(map(str, item["loc"])): [item["msg"]] for item in items})
+        messages = {".".join(map(str, item["loc"])): item["msg"] for item in items}
+        return cls(
+            fields={_escape_nul(path): [_escape_nul(text)] for path, text in messages.items()}
+        )
 
 
 class UnauthenticatedError(ApiError):

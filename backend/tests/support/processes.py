@@ -24,6 +24,8 @@ def wait_until(predicate):
 
 def build_environment(settings):
     return os.environ | {
+        # Cached bytecode makes every start after the first several times faster.
+        "PYTHONDONTWRITEBYTECODE": "",
         "DATABASE_URL": settings.database_url,
         "REDIS_URL": str(settings.redis_url),
         "SMTP_URL": str(settings.smtp_url),

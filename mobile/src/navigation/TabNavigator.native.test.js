@@ -29,6 +29,9 @@ const Stack = createNativeStackNavigator();
 const PHONE_WIDTH = 390;
 const TABLET_WIDTH = 1180;
 
+// The tab view updates its state from a timer after each change of tab.
+jest.useFakeTimers();
+
 async function renderTabs(role, width = PHONE_WIDTH) {
   Dimensions.set({ window: { width, height: 844, scale: 2, fontScale: 1 } });
   useSession.setState({ user: { role } });

@@ -1,17 +1,15 @@
-import { subDays } from "date-fns";
-
 import { createCleanupStack } from "../stack/cleanupStack";
 import { createOrganisation } from "../testing/accounts";
-import { backdateStore, openDevice, syncDevice } from "./devices";
+import { openDevice, syncDevice } from "./devices";
 import { loadCatalogue } from "./loadCatalogue";
+import { loadFloorPlan } from "./loadFloorPlan";
+import { loadOrders } from "./loadOrders";
 import { loadRound } from "./loadRound";
 import { loadVisit } from "./loadVisit";
 import { DEMO_LOGINS } from "./logins";
 import { createDemoMedia } from "./media";
 import { OTHER_ROUNDS, PAST_VISITS, TODAYS_ROUND, TODAYS_VISIT } from "./schedule";
 import { DEMO_SITES } from "./sites";
-
-const CATALOGUE_AGE_DAYS = 400;
 
 /** Resolves with the members by the keys of `logins`. */
 async function createMembers(server, [adminLogin, ...otherLogins]) {
@@ -51,7 +49,9 @@ async function loadOrganisation(server, logins, cleanup) {
   ]);
 
   const office = await openDevice(server, members.admin, cleanup);
-  await loadCatalogue(backdateStore(office.store, subDays(new Date(), CATALOGUE_AGE_DAYS)), media);
+  await loadCatalogue(office.store, media);
+  await loadFloorPlan(office.store, media);
+  await loadOrders(office.store);
   const plannedVisits = await loadRounds(office.store, members);
   await syncDevice(office);
 

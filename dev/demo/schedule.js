@@ -67,6 +67,7 @@ export const TODAYS_VISIT = {
 
 export const TODAYS_ROUND = {
   day: 0,
+  name: "Town centre",
   technicians: ["technician"],
   stops: [
     { site: "school", window: ["08:00", "10:00"] },

@@ -1,4 +1,5 @@
-// Every name, address and contact is fictitious. A unit is [QR code, type, location].
+// Every name, address and contact is fictitious. A unit is [QR code, type, location]. A site without
+// past visits has `lastDoneDay`, which counts from the day on which the demo is loaded.
 export const DEMO_SITES = {
   school: {
     name: "Northgate School",
@@ -141,6 +142,33 @@ export const DEMO_SITES = {
       ["EQ-0195", "Emergency light", "North wing"],
       ["EQ-0196", "Smoke detector", "Lounge"],
       ["EQ-0197", "Smoke detector", "Laundry"],
+    ],
+  },
+  // These two are due soon and on no round, which gives the round planner work.
+  gym: {
+    name: "Quayside Gym",
+    address: "3 Ferry Road, Northgate",
+    lat: 51.8958,
+    lng: -8.4519,
+    contact_name: "Jonas Berg",
+    contact_email: "desk@gym.example.com",
+    lastDoneDay: -160,
+    units: [
+      ["EQ-0220", "Foam 9 l", "Front desk"],
+      ["EQ-0221", "Emergency light", "Changing rooms"],
+    ],
+  },
+  bakery: {
+    name: "Hillside Bakery",
+    address: "22 Summer Hill, Northgate",
+    lat: 51.9068,
+    lng: -8.4566,
+    contact_name: "Yasmin Karim",
+    contact_email: "owner@bakery.example.com",
+    lastDoneDay: -155,
+    units: [
+      ["EQ-0240", "CO₂ 5 kg", "Ovens"],
+      ["EQ-0241", "Fire door", "Flour store"],
     ],
   },
 };

@@ -14,9 +14,11 @@ export function StatusChip({ label, icon, trailingIcon, tone = "brand", isSolid 
       style={[styles.chip, { backgroundColor: isSolid ? tones[tone].solid : tones[tone].fill }]}
     >
       {icon && <Icon name={icon} size="small" {...contentColor} />}
-      <Text variant="chip" numberOfLines={2} style={styles.label} {...contentColor}>
-        {label}
-      </Text>
+      {label !== null && (
+        <Text variant="chip" numberOfLines={2} style={styles.label} {...contentColor}>
+          {label}
+        </Text>
+      )}
       {trailingIcon && <Icon name={trailingIcon} size="small" {...contentColor} />}
     </View>
   );
@@ -27,6 +29,8 @@ const useStyles = createUseStyles(({ radii, spacing }) => ({
     maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
+    justifyContent: "center",
+    minHeight: 30,
     gap: spacing.xs,
     paddingHorizontal: 11,
     paddingVertical: 6,

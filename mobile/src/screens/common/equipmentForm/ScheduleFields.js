@@ -1,6 +1,7 @@
 import { useFormContext, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { StarterChecklistsButton } from "../../../components/deadlines/StarterChecklistsButton";
 import {
   FormDateField,
   FormNumberField,
@@ -61,6 +62,7 @@ export function ScheduleFields({ equipment }) {
           .map((template) => ({ value: template.id, label: template.name }))}
         rules={{ onChange: proposeInterval }}
       />
+      {!isPending && templates.length === 0 && <StarterChecklistsButton />}
       <FormNumberField
         isInteger
         name="interval_days"

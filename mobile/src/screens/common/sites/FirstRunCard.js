@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import {
   Button,
@@ -10,10 +11,12 @@ import {
   ProgressBar,
   Row,
   Text,
+  Touchable,
 } from "../../../components/common";
 import { useAction } from "../../../hooks/useAction";
 import { useDraft } from "../../../queries/drafts";
 import { useSetupProgress } from "../../../queries/sites";
+import { createUseStyles } from "../../../styles";
 
 const HIDDEN_DRAFT_KEY = "firstRunCardHidden";
 
@@ -36,6 +39,24 @@ function listSteps(progress) {
   ];
 }
 
+/** Every step can be opened, so that an admin who works alone can skip the invitation. */
+function StepRow({ step: { key, isDone }, onPress }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <Touchable role="checkbox" aria-checked={Boolean(isDone)} onPress={onPress} style={styles.step}>
+      <Icon
+        name={isDone ? "checkmark-circle" : "ellipse-outline"}
+        color={isDone ? "successText" : "inputBorder"}
+      />
+      <Column isFlexible>
+        <Text color={isDone ? "textSecondary" : "textPrimary"}>{t(`firstRun.steps.${key}`)}</Text>
+      </Column>
+      {!isDone && <Icon name="chevron-forward" color="textSecondary" />}
+    </Touchable>
+  );
+}
+
 /** Leads a new admin to the first round. It goes away once a round exists. */
 export function FirstRunCard() {
   const { t } = useTranslation();
@@ -48,6 +69,7 @@ export function FirstRunCard() {
   const steps = listSteps(progress);
   const doneCount = steps.filter((step) => step.isDone).length;
   const nextStep = steps.find((step) => !step.isDone);
+  const openStep = ({ routeName, params }) => navigation.navigate(routeName, params);
   const progressText = t("firstRun.progress", { done: doneCount, total: steps.length });
   return (
     <Card>
@@ -66,25 +88,21 @@ export function FirstRunCard() {
         />
       </Row>
       <ProgressBar value={doneCount} total={steps.length} label={progressText} />
-      <Column gap="sm">
-        {steps.map(({ key, isDone }) => (
-          <Row key={key} accessible role="checkbox" aria-checked={Boolean(isDone)} aria-disabled>
-            <Icon
-              name={isDone ? "checkmark-circle" : "ellipse-outline"}
-              color={isDone ? "successText" : "inputBorder"}
-            />
-            <Column isFlexible>
-              <Text color={isDone ? "textSecondary" : "textPrimary"}>
-                {t(`firstRun.steps.${key}`)}
-              </Text>
-            </Column>
-          </Row>
+      <View>
+        {steps.map((step) => (
+          <StepRow key={step.key} step={step} onPress={() => openStep(step)} />
         ))}
-      </Column>
-      <Button
-        label={t(`firstRun.steps.${nextStep.key}`)}
-        onPress={() => navigation.navigate(nextStep.routeName, nextStep.params)}
-      />
+      </View>
+      <Button label={t(`firstRun.steps.${nextStep.key}`)} onPress={() => openStep(nextStep)} />
     </Card>
   );
 }
+
+const useStyles = createUseStyles(({ sizes, spacing }) => ({
+  step: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+  },
+}));

@@ -60,7 +60,7 @@ export async function startSimulationServer(stackOptions) {
   }
 
   return {
-    apiUrl: stack.apiUrl,
+    ...stack,
     queryRows,
     createClient,
     createToken,

@@ -53,7 +53,7 @@ export async function createActionContext({ random, devices, transformChanges },
     pickEditableIntervention,
     pickEditableDetail,
     // In device order, because the server's user ids differ between runs of one seed.
-    memberIds: devices.map((device) => device.user.id),
+    memberIds: devices.map((device) => device.store.userId),
     createPhotoSource: () => ({
       text: random.createText("Pixels"),
       kind: "photo",

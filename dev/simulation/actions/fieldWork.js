@@ -132,7 +132,7 @@ async function requestSignature({ store, pickEditableIntervention }) {
   await interventionActions.setInterventionStatus(store, { interventionId, status });
 }
 
-async function signVisit({ store, random, print, pickEditableIntervention, pickCandidate }) {
+export async function signVisit({ store, random, print, pickEditableIntervention, pickCandidate }) {
   const { id } = await pickEditableIntervention();
   const visits = [await getVisitForSigning(store, id)];
   pickCandidate(visits.filter(Boolean));

@@ -2,9 +2,16 @@
 import { FIELD_WORK_ACTIONS } from "./fieldWork";
 import { addPart, MONEY_ACTIONS } from "./money";
 import { addChecklist, addEquipment, addRound, addSite, OFFICE_ACTIONS } from "./office";
+import { addPlan, SITE_RECORD_ACTIONS } from "./siteRecords";
 import { SYNC_LOG_ACTIONS } from "./syncLog";
 
-const ACTIONS = [...OFFICE_ACTIONS, ...FIELD_WORK_ACTIONS, ...MONEY_ACTIONS, ...SYNC_LOG_ACTIONS];
+const ACTIONS = [
+  ...OFFICE_ACTIONS,
+  ...FIELD_WORK_ACTIONS,
+  ...MONEY_ACTIONS,
+  ...SITE_RECORD_ACTIONS,
+  ...SYNC_LOG_ACTIONS,
+];
 
 /** Returns what the app offers to a user who believes that they have role. */
 export function listActions(role) {
@@ -19,5 +26,6 @@ export async function createInitialRows(context) {
     await addEquipment(context, systemId);
     await addEquipment(context, systemId);
   }
+  await addPlan(context);
   await addRound(context, context.memberIds.slice(2, 4));
 }

@@ -6,6 +6,7 @@ import { evictExpiredData } from "./eviction";
 import { downloadOfflineFiles } from "./prefetch";
 import { createRealtime } from "./realtime";
 import { createSerialTask } from "./serialTask";
+import { translateSyncError } from "./storageErrors";
 import { createSyncLoop } from "./syncLoop";
 import { createSyncStatus, readSyncCounts, SYNC_COUNT_TABLES } from "./syncStatus";
 import { createUploader } from "./uploads";
@@ -50,7 +51,7 @@ export async function createSyncEngine(store, { getToken }) {
           await task();
         }
       } catch (error) {
-        status.setState({ lastError: error });
+        status.setState({ lastError: translateSyncError(error) });
       }
     });
   }
@@ -86,7 +87,7 @@ export async function createSyncEngine(store, { getToken }) {
     } catch (error) {
       // After an abort the engine has either stopped or already requested the next run.
       if (!signal.aborted) {
-        handleSyncFailure(error);
+        handleSyncFailure(translateSyncError(error));
       }
     }
   });

@@ -18,6 +18,6 @@ export async function settleEntries(store, result) {
       server_time: store.clock.getTimestamp(),
     },
   });
-  await createPusher(store)();
+  await createPusher(store).pushBatch();
   store.api.defaults.adapter = offlineAdapter;
 }

@@ -1,11 +1,11 @@
 import { requestChanges } from "./changes";
 
 /** @returns {Promise<import("./api-types").components["schemas"]["PushResponse"]>} */
-export function pushEntries(api, { entries, epoch, signal }) {
+export function pushEntries(api, { entries, epoch, isRecovering, signal }) {
   return requestChanges(api, {
     method: "post",
     url: "/sync/push",
-    data: { entries, epoch },
+    data: { entries, epoch, is_recovering: isRecovering },
     signal,
   });
 }

@@ -6,6 +6,7 @@ import {
   enqueueTextFile,
   getDeviceBadgeState,
 } from "../../../dev/testing/syncFixture";
+import { UNCONFIRMED_SEQ } from "./visibleRows";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const getToday = () => new Date().toISOString().slice(0, 10);
@@ -149,6 +150,18 @@ describe("expired cursor", () => {
     await device.sync();
 
     expect(await listSiteIds(device)).toEqual(["a"]);
+  });
+
+  test("a row that is not sent yet stays unconfirmed during the reload", async () => {
+    const { api, device } = await createSyncFixture();
+    const siteId = await enqueueSite(device.store);
+    const details = { reason: "role", epoch: api.database.getEpoch() };
+    api.scriptRequests("/sync/push", replyWithError(409, "cursor_expired", details), dropRequest);
+
+    await device.syncEngine.syncNow();
+
+    const seq = await device.store.queryValue("SELECT seq FROM sites WHERE id = ?", [siteId]);
+    expect(seq).toBe(UNCONFIRMED_SEQ);
   });
 
   test("rows stay readable if the connection drops during the reload", async () => {

@@ -1,9 +1,11 @@
+import partition from "lodash/partition";
+
 import { readValue, writeValue } from "../database/keyValues";
 import { ApiError, createInvalidResponseError } from "../services/api";
 import { pushEntries } from "../services/sync";
 import { applyChanges } from "./changes";
 import { deletePatches, IN_JSON_LIST, listPatchedRowKeys, queryEntries } from "./outbox";
-import { assertSameEpoch, isCursorExpired } from "./reload";
+import { assertSameEpoch, isCursorExpired, isRecovering } from "./reload";
 
 const MAX_BATCH_SIZE = 200;
 const OUTBOX_STATUS_BY_RESULT = { accepted: "settled", conflict: "conflict", rejected: "rejected" };
@@ -49,18 +51,31 @@ async function settleEntries(transaction, { outcomes, changes, settledAt }) {
   await applyChanges(transaction, changes, rowKeys);
 }
 
-/** Creates pushBatch, which sends the oldest pending entries and reports whether there were any. */
+/** After a restore, the server defers an entry that needs another device's resent work. */
+function isDeferred({ error }) {
+  return error?.code === "entry_deferred";
+}
+
+/**
+ * `pushBatch` sends the oldest pending entries and reports whether there were any. A deferred entry
+ * stays pending, and is skipped until `resumeDeferredEntries`.
+ */
 export function createPusher(store) {
   let batchSize = MAX_BATCH_SIZE;
+  let deferredEntries = [];
 
   async function sendEntries(entries, signal) {
     const epoch = await readValue(store, "sync_state", "epoch");
     const response = await pushEntries(store.api, {
       entries: entries.map(serializeEntry),
       epoch,
+      isRecovering: await isRecovering(store),
       signal,
     });
-    const outcomes = buildOutcomes(entries, response.results);
+    const [deferredOutcomes, outcomes] = partition(
+      buildOutcomes(entries, response.results),
+      isDeferred,
+    );
     assertSameEpoch(epoch, response.epoch);
     const clockOffsetMs = store.clock.synchronize(response.server_time);
     await store.runTransaction(async (transaction) => {
@@ -69,6 +84,7 @@ export function createPusher(store) {
       await writeValue(transaction, "sync_state", "epoch", response.epoch);
       await writeValue(transaction, "sync_state", "clock_offset_ms", clockOffsetMs);
     });
+    deferredEntries.push(...deferredOutcomes);
   }
 
   function markFailed(entries, { code, message, details }) {
@@ -109,11 +125,11 @@ export function createPusher(store) {
     await markFailed(entries, isTooLarge ? ENTRY_TOO_LARGE : error);
   }
 
-  return async function pushBatch(signal) {
+  async function pushBatch(signal) {
     const entries = await queryEntries(
       store,
-      "WHERE status = 'pending' ORDER BY position LIMIT ?",
-      [batchSize],
+      `WHERE status = 'pending' AND position NOT ${IN_JSON_LIST} ORDER BY position LIMIT ?`,
+      [serializePositions(deferredEntries), batchSize],
     );
     if (entries.length === 0) {
       batchSize = MAX_BATCH_SIZE;
@@ -128,5 +144,11 @@ export function createPusher(store) {
       await handleFailure(entries, error);
     }
     return true;
-  };
+  }
+
+  function resumeDeferredEntries() {
+    deferredEntries = [];
+  }
+
+  return { pushBatch, resumeDeferredEntries };
 }

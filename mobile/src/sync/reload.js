@@ -2,12 +2,18 @@
 // the app stays usable if the connection drops during the reload.
 
 import { readValue, writeValue } from "../database/keyValues";
+import { markRowsStale, STALE_SEQ } from "../database/staleRows";
 import { SYNCED_TABLE_NAMES } from "../database/tables";
 import { ApiError } from "../services/api";
 import { rebuildVisibleRows, UNCONFIRMED_SEQ } from "./visibleRows";
 
-/** Below every seq of the server, so any change replaces a stale row. */
-const STALE_SEQ = -1;
+/** How long after a restore an entry may wait for the work that other devices resend. */
+const RECOVERY_DURATION_MS = 24 * 60 * 60_000;
+
+export async function isRecovering(store) {
+  const endTime = await readValue(store, "sync_state", "recovery_end_time");
+  return endTime !== null && store.clock.now().getTime() < endTime;
+}
 
 export function isCursorExpired(error) {
   return error.code === "cursor_expired";
@@ -40,13 +46,11 @@ export function startReload(store, { reason, epoch }) {
   return store.runTransaction(async (transaction) => {
     if (reason !== "role") {
       await requeueAppliedEntries(transaction);
+      const endTime = store.clock.now().getTime() + RECOVERY_DURATION_MS;
+      await writeValue(transaction, "sync_state", "recovery_end_time", endTime);
     }
-    for (const table of [...SYNCED_TABLE_NAMES, "confirmed_rows"]) {
-      await transaction.write(table, `UPDATE ${table} SET seq = ${STALE_SEQ}`);
-    }
-    await writeValue(transaction, "sync_state", "cursor", null);
+    await markRowsStale(transaction);
     await writeValue(transaction, "sync_state", "epoch", epoch);
-    await writeValue(transaction, "sync_state", "is_reloading", true);
   });
 }
 

@@ -12,7 +12,7 @@ const REQUEST_SUCCEEDED = { isOnline: true, lastError: null };
  * @param {() => void} onBatchSettled
  */
 export function createSyncLoop(store, status, onBatchSettled) {
-  const pushBatch = createPusher(store);
+  const { pushBatch, resumeDeferredEntries } = createPusher(store);
   let isPullRequested = true;
   let prefetchedDate = null;
 
@@ -61,6 +61,7 @@ export function createSyncLoop(store, status, onBatchSettled) {
   async function exchangeChanges(signal) {
     let hasReloaded = false;
     let hasMoreWork = true;
+    resumeDeferredEntries();
     while (hasMoreWork && !signal.aborted) {
       try {
         hasMoreWork = await runStep(signal);

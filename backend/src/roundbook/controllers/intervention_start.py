@@ -26,6 +26,7 @@ from roundbook.errors.interventions import (
 from roundbook.errors.sync import RowExistsError
 from roundbook.schemas.interventions import InterventionCreate
 from roundbook.sync.context import WriteContext
+from roundbook.sync.recovery import require_resent_rows
 
 
 def _find_assigned_stop(context: WriteContext, stop_id: UUID, site_id: UUID) -> RoundStop | None:
@@ -105,6 +106,8 @@ def _link_defects(
 def start_intervention(context: WriteContext, row_id: UUID, payload: InterventionCreate) -> None:
     """A second start of the same stop joins its intervention and adds only missing inspections."""
     stop_id = payload.round_stop_id
+    require_resent_rows(context, RoundStop, [stop_id] if stop_id else [])
+    require_resent_rows(context, Equipment, payload.equipment_ids)
     stop = _find_assigned_stop(context, stop_id, payload.site_id) if stop_id else None
     intervention = context.find(Intervention, row_id)
     if intervention is None:

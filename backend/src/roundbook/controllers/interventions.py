@@ -63,6 +63,9 @@ def update_intervention(
                 server_text=intervention.notes,
                 device_text=payload.notes,
             )
+            if context.is_recovering and (payload.version or 0) > intervention.version:
+                # The text that this save started from has yet to be resent.
+                raise error
             return Conflict(error, is_applied=False)
         intervention.notes = payload.notes
         intervention.version += 1

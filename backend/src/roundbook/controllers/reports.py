@@ -15,8 +15,12 @@ from roundbook.controllers.signing_attention import record_additional_report, re
 from roundbook.controllers.signing_defects import raise_missing_defects, resolve_repaired_defects
 from roundbook.controllers.signing_inspections import apply_inspection, list_applicable_inspections
 from roundbook.database.models import (
+    Attachment,
+    ChecklistAnswer,
     Delivery,
+    Inspection,
     Intervention,
+    PartLine,
     Report,
     ReportContent,
     RoundStop,
@@ -31,9 +35,11 @@ from roundbook.domain.enums import (
     Outcome,
 )
 from roundbook.errors.reports import AlreadySignedError
+from roundbook.schemas.report_content import SignedContent
 from roundbook.schemas.reports import ReportCreate
 from roundbook.sync.context import WriteContext
 from roundbook.sync.handlers import Conflict, EntryHandler
+from roundbook.sync.recovery import require_resent_rows
 
 
 def _store_report(
@@ -110,9 +116,21 @@ def _close_intervention(context: WriteContext, report: Report, signing: ReportCr
         refresh_round_status(context, stop.round_id)
 
 
+def _require_signed_work(context: WriteContext, content: SignedContent) -> None:
+    """After a restore, closing first would refuse the signed work that colleagues resend later."""
+    answers = [answer for inspection in content.inspections for answer in inspection.answers]
+    require_resent_rows(context, Inspection, (row.id for row in content.inspections))
+    require_resent_rows(context, ChecklistAnswer, (row.id for row in answers))
+    require_resent_rows(context, TimeEntry, (row.id for row in content.time_entries))
+    require_resent_rows(context, PartLine, (row.id for row in content.part_lines))
+    require_resent_rows(context, Attachment, (row.id for row in content.attachments))
+
+
 def sign_report(context: WriteContext, row_id: UUID, payload: ReportCreate) -> Conflict | None:
     """A second signature is stored, and mailed, as an additional report that changes nothing."""
     intervention = get_assigned_intervention(context, payload.intervention_id)
+    if intervention.status is not InterventionStatus.CLOSED:
+        _require_signed_work(context, payload.content)
     validate_signing(context, payload)
     report = _store_report(context, row_id, intervention, payload)
     if not report.is_additional:

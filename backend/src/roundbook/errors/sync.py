@@ -31,3 +31,8 @@ class CursorExpiredError(ApiError):
     code = "cursor_expired"
     message_template = "The cursor's {reason} no longer matches the server; pull without since."
     status_code = 409
+
+
+class EntryDeferredError(ApiError):
+    code = "entry_deferred"
+    message_template = "The entry met {cause} while is_recovering is true; send it again later."

@@ -25,6 +25,11 @@ class PushRequest(RequestModel):
     epoch: UUID | None = Field(
         default=None, description="If it is not the server's, nothing is applied: 409."
     )
+    is_recovering: bool = Field(
+        default=False,
+        description="True for a day after the epoch changed. An entry that may depend on another "
+        "device's resent work then gets the error `entry_deferred`, which is not stored.",
+    )
     # Validated one by one, so that a malformed entry is rejected alone.
     entries: list[SkipValidation[OutboxEntry]] = Field(
         json_schema_extra={"maxItems": MAX_ENTRY_COUNT}

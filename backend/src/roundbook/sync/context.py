@@ -44,6 +44,8 @@ class WriteContext:
         # The current state of `row_ids`, filled at commit unless the write is bulk.
         self.changes: list[RowChange] = []
         self.callbacks: list[Callable[[], object]] = []
+        # Set for a push from a device that has recently seen a restore; see `recovery`.
+        self.is_recovering = False
         self._user_id = user_id
         # Keyed by the id's integer, which hashes several times faster than a UUID.
         self._rows: dict[tuple[type[SyncedRow], int], SyncedRow | None] = {}

@@ -19,6 +19,7 @@ from roundbook.errors.sync import (
     BatchTooLargeError,
     ConstraintViolationError,
     CursorExpiredError,
+    EntryDeferredError,
     RowExistsError,
 )
 from roundbook.schemas.sync import MAX_ENTRY_COUNT, PushRequest
@@ -26,6 +27,7 @@ from roundbook.sync.context import WriteContext, get_current_time, open_write
 from roundbook.sync.entries import MalformedEntry, ParsedEntry, ValidEntry, parse_entry
 from roundbook.sync.entry_log import EntryLog, Result, build_rejection
 from roundbook.sync.handlers import HandlerRegistry
+from roundbook.sync.recovery import is_deferrable
 from roundbook.sync.tables import SYNCED_TABLES
 from roundbook.sync.visibility import filter_changes
 
@@ -39,25 +41,26 @@ def push_entries(user: User, request: PushRequest, registry: HandlerRegistry) ->
     entries = [parse_entry(raw, registry) for raw in request.entries]
     org_id, user_id = user.org_id, user.id
     try:
-        return _apply_batch(org_id, user_id, request.epoch, entries, _apply_entry)
+        return _apply_batch(org_id, user_id, request, entries, _apply_entry)
     except Exception as error:
         if is_transient_error(error):
             raise
-    return _apply_batch(org_id, user_id, request.epoch, entries, _apply_entry_in_savepoint)
+    return _apply_batch(org_id, user_id, request, entries, _apply_entry_in_savepoint)
 
 
 def _apply_batch(
     org_id: UUID,
     user_id: UUID,
-    device_epoch: UUID | None,
+    request: PushRequest,
     entries: list[ParsedEntry],
     apply_entry: Callable[[WriteContext, ValidEntry], Result],
 ) -> dict[str, Any]:
     results = []
     with open_write(org_id, user_id) as context:
-        if device_epoch not in (None, context.epoch):
+        if request.epoch not in (None, context.epoch):
             # After a restore, the device must resend its settled entries before any new one.
             raise CursorExpiredError(reason="epoch", epoch=context.epoch)
+        context.is_recovering = request.is_recovering
         log = EntryLog(context, [entry.id for entry in entries if entry.id])
         _preload_rows(context, [entry for entry in entries if isinstance(entry, ValidEntry)])
         for entry in entries:
@@ -67,7 +70,8 @@ def _apply_batch(
                     result = build_rejection(entry.id, entry.error)
                 else:
                     result = apply_entry(context, entry)
-                log.add_result(entry.raw, result)
+                if not _is_deferred(result):
+                    log.add_result(entry.raw, result)
             results.append(result)
         log.save_results()
         role = context.user.role
@@ -77,6 +81,10 @@ def _apply_batch(
         "epoch": context.epoch,
         "server_time": get_current_time().isoformat(),
     }
+
+
+def _is_deferred(result: Result) -> bool:
+    return result.error is not None and result.error["code"] == EntryDeferredError.code
 
 
 @cache
@@ -126,6 +134,8 @@ def _apply_entry_in_savepoint(context: WriteContext, entry: ValidEntry) -> Resul
         if is_transient_error(exception):
             raise
         error = _convert_exception(entry, exception)
+    if is_deferrable(context, error):
+        return build_rejection(entry.id, EntryDeferredError(cause=error.code))
     if entry.handler.is_field_work and context.user.role in entry.handler.roles:
         _record_refusal(context, entry, error)
     return build_rejection(entry.id, error)

@@ -1,6 +1,7 @@
 from roundbook.routes import (
     attachments,
     auth,
+    commands,
     floor_plans,
     health,
     history,
@@ -18,6 +19,7 @@ from roundbook.routes import (
 BLUEPRINTS = [
     attachments.blueprint,
     auth.blueprint,
+    commands.blueprint,
     floor_plans.blueprint,
     health.blueprint,
     history.blueprint,

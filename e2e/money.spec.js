@@ -1,5 +1,8 @@
+import { readFile } from "node:fs/promises";
+
 import {
   createOrganisation,
+  createUniqueEmail,
   expect,
   extractPdfText,
   getSyncBadge,
@@ -218,4 +221,50 @@ test("parts of two technicians are ordered, approved and delivered out of stock"
   await officePage.getByRole("dialog").getByRole("button", { name: "Mark as delivered" }).click();
 
   await expect(getVisibleText(pages[1], "PG-23 · €15.00 · 36 in stock")).toBeVisible();
+});
+
+test("an invoice whose e-mail fails is sent again from Needs attention", async ({
+  admin,
+  technician,
+  mailSink,
+  openDevice,
+  t,
+}) => {
+  const site = { contact_email: createUniqueEmail("bounce") };
+  const correctedAddress = createUniqueEmail("accounts");
+  await signRepair(technician, await startRepair(admin, [technician], { site }));
+  const page = await openDevice(admin);
+  await page.getByRole("tab", { name: "Reports" }).click();
+  await page.getByRole("tab", { name: "Invoices" }).click();
+  await getVisibleButton(page, "€48.80").click();
+  await getVisibleButton(page, "Send by e-mail").click();
+  await page.getByRole("button", { name: "Send", exact: true }).click();
+  await expect(getVisibleText(page, t("documents.sendStates.failed"))).toBeVisible({
+    timeout: 45_000,
+  });
+  await getVisibleButton(page, "Back").click();
+
+  await openFromMore(page, t, "navigation.needsAttention");
+  await getVisibleButton(page, "Send again").click();
+  await getVisibleButton(page, `Remove ${site.contact_email}`).click();
+  await getVisibleButton(page, "Add a recipient").click();
+  await page.getByRole("textbox", { name: "Recipient's e-mail address" }).fill(correctedAddress);
+  await page.getByRole("button", { name: "Send", exact: true }).click();
+
+  await expect(getVisibleText(page, "Nothing needs attention")).toBeVisible();
+  expect((await mailSink.waitForMessage({ to: correctedAddress })).subject).toContain("-0001");
+});
+
+test("the office exports the month's invoices", async ({ admin, technician, openDevice, t }) => {
+  await signRepair(technician, await startRepair(admin, [technician]));
+  const page = await openDevice(admin);
+  await openFromMore(page, t, "navigation.accountingExport");
+  await page.getByRole("radio", { name: "CSV" }).click();
+
+  const [download] = await Promise.all([
+    page.waitForEvent("download"),
+    page.getByRole("button", { name: "Export", exact: true }).click(),
+  ]);
+
+  expect(await readFile(await download.path(), "utf8")).toContain("EUR,40.00,22,8.80,48.80");
 });

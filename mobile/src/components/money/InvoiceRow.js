@@ -32,6 +32,7 @@ export function InvoiceRow({ invoice, title = invoice.site?.name ?? invoice.cust
   );
   return (
     <ListRow
+      recordId={invoice.id}
       title={title}
       subtitle={joinDetails(
         invoice.number ?? t("reports.numberPending"),

@@ -41,15 +41,21 @@ function PartResults({ searchText, onSelect }) {
   );
 }
 
-/** A search field over the catalogue, with its matches under it. `onSelect` gets the part. */
+/** A search field over the catalogue, which it lists once focused. `onSelect` gets the part. */
 export function PartSearch({ onSelect, trailing }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState("");
+  const [isOpen, setIsOpen] = useState(false);
+
+  function closeResults() {
+    Keyboard.dismiss();
+    setSearchText("");
+    setIsOpen(false);
+  }
 
   function selectPart(part) {
     playHaptic("selection");
-    Keyboard.dismiss();
-    setSearchText("");
+    closeResults();
     onSelect(part);
   }
 
@@ -60,8 +66,14 @@ export function PartSearch({ onSelect, trailing }) {
         onChange={setSearchText}
         placeholder={t("parts.search")}
         trailing={trailing}
+        onFocus={() => setIsOpen(true)}
       />
-      {searchText.trim() !== "" && <PartResults searchText={searchText} onSelect={selectPart} />}
+      {(isOpen || searchText !== "") && (
+        <>
+          <PartResults searchText={searchText} onSelect={selectPart} />
+          <Button variant="text" label={t("parts.hideList")} onPress={closeResults} />
+        </>
+      )}
     </Column>
   );
 }

@@ -7,6 +7,12 @@ import { css, html } from "../html";
 import { renderLetterhead, renderPage, renderParty, renderTable, renderText } from "../layout";
 
 const billingStyles = css`
+  .numeric bdi {
+    white-space: nowrap;
+  }
+  th:nth-child(2) {
+    width: 96px;
+  }
   .totals {
     width: 280px;
     margin-block: 12px 0;

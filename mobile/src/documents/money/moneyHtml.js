@@ -112,7 +112,7 @@ export function renderReceiptHtml(input) {
     ]),
     renderBalance(invoice, date, context),
     renderSection(
-      html`${t("invoices.invoice")} ${renderText(getDocumentNumberText(invoice, t))}`,
+      html`${t("invoices.invoice")}: ${renderText(getDocumentNumberText(invoice, t))}`,
       renderBilledWork(invoice, context),
     ),
   ];

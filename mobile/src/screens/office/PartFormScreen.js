@@ -3,8 +3,15 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { createPart, restorePart, retirePart, updatePart } from "../../actions/parts";
-import { FormNumberField, FormScreen, FormTextField, getFieldRules } from "../../components/forms";
+import {
+  FormField,
+  FormNumberField,
+  FormScreen,
+  FormTextField,
+  getFieldRules,
+} from "../../components/forms";
 import { AmountField } from "../../components/money/AmountField";
+import { ScanCodeField } from "../../components/scan/ScanCodeField";
 import { EditedRowLoader } from "../../components/sites/EditedRowLoader";
 import { RetirementButtons } from "../../components/sites/RetirementButtons";
 import { useStore } from "../../context/StoreContext";
@@ -56,12 +63,11 @@ function PartForm({ part, title }) {
         label={t("parts.name")}
         rules={getFieldRules("PartCreate", "name")}
       />
-      <FormTextField
+      <FormField
+        component={ScanCodeField}
         name="code"
         label={t("parts.code")}
         hint={t("parts.codeHint")}
-        autoCapitalize="characters"
-        autoCorrect={false}
         rules={getFieldRules("PartCreate", "code")}
       />
       <AmountField

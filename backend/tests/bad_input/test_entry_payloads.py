@@ -11,7 +11,7 @@ from pydantic import ValidationError
 from roundbook.controllers.entry_handlers import HANDLER_REGISTRY
 from roundbook.domain.enums import InterventionStatus, OrderStatus, Outcome, Role
 from tests.support.client import build_entry
-from tests.support.fuzzing import EDGE_VALUES, FUZZ_SETTINGS, JSON_VALUES
+from tests.support.fuzzing import EDGE_VALUES, FUZZ_SETTINGS, JSON_VALUES, list_paths, replace_field
 from tests.support.matrix.actors import create_actor_clients
 from tests.support.matrix.entries import ENTRY_CASES
 from tests.support.matrix.rows import Rows
@@ -32,19 +32,6 @@ def values(shared_rows):
     """Edge values, statuses, and ids of stored rows of every table and of other work."""
     row_ids = [str(row.id) for row in vars(shared_rows).values() if hasattr(row, "id")]
     return [*EDGE_VALUES, *STATUSES, *row_ids, *([row_id, row_id] for row_id in row_ids)]
-
-
-def list_paths(value):
-    """List the path of every nested field, and of the first item of every list."""
-    keys = value if isinstance(value, dict) else [0] if isinstance(value, list) and value else []
-    return [(key, *path) for key in keys for path in [(), *list_paths(value[key])]]
-
-
-def replace_field(payload, path, value):
-    key, *nested_path = path
-    variant = payload.copy()
-    variant[key] = replace_field(payload[key], nested_path, value) if nested_path else value
-    return variant
 
 
 def get_validation_message(schema, payload):

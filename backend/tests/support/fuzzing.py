@@ -32,3 +32,16 @@ JSON_VALUES = st.recursive(
     lambda children: st.lists(children) | st.dictionaries(st.text(), children),
     max_leaves=5,
 )
+
+
+def list_paths(value):
+    """List the path of every nested field, and of the first item of every list."""
+    keys = value if isinstance(value, dict) else [0] if isinstance(value, list) and value else []
+    return [(key, *path) for key in keys for path in [(), *list_paths(value[key])]]
+
+
+def replace_field(payload, path, value):
+    key, *nested_path = path
+    variant = payload.copy()
+    variant[key] = replace_field(payload[key], nested_path, value) if nested_path else value
+    return variant

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -8,6 +8,7 @@ import { SendDocumentSheet } from "../../../components/documents/SendDocumentShe
 import { InvoiceRow } from "../../../components/money/InvoiceRow";
 import { useMoneyFormat } from "../../../components/money/useMoneyFormat";
 import { buildReceiptPdfSource } from "../../../documents/money/pdfSources";
+import { useLeaveVisitAction } from "../../../hooks/useLeaveVisitAction";
 import { useReceipt } from "../../../queries/collections";
 import { useCurrentUser } from "../../../queries/users";
 import { joinDetails } from "../../../utils/formatter";
@@ -55,7 +56,10 @@ export function PaymentRecorded({ collectionId, ...screenProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const receiptQuery = useReceipt(collectionId);
-  const footer = <Button isFlexible label={t("common.done")} onPress={() => navigation.goBack()} />;
+  const { roundId } = useRoute().params;
+  // After a partial payment, the technician returns to the visit, where the rest can be collected.
+  const isSettled = receiptQuery.data?.invoice.outstanding_minor === 0;
+  const footer = <Button isFlexible {...useLeaveVisitAction(isSettled ? roundId : null)} />;
 
   // A collection disappears from the store when the server refuses it.
   if (receiptQuery.data === null) {

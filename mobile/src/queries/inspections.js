@@ -35,7 +35,12 @@ export function listAnswers(store, inspectionId) {
 /** Lists an intervention's inspections in walk order, each with its equipment and summary. */
 export async function listUnits(store, interventionId) {
   const rows = await store.queryRows(
-    `SELECT i.data AS inspection_data, e.data AS equipment_data, e.search_text, s.name AS system_name
+    `SELECT i.data AS inspection_data, e.data AS equipment_data, e.search_text, s.name AS system_name,
+       EXISTS (SELECT 1 FROM defects WHERE equipment_id = e.id AND resolved_at IS NULL
+         AND resolved_intervention_id IS NOT i.intervention_id) AS has_unrepaired_defect,
+       (SELECT data FROM equipment_deadlines WHERE equipment_id = e.id AND next_due IS NOT NULL
+          AND id NOT IN (SELECT value FROM json_each(i.data, '$.fulfilled_deadline_ids'))
+        ORDER BY next_due) AS deadline_data
      FROM inspections AS i JOIN equipment AS e ON e.id = i.equipment_id
      LEFT JOIN systems AS s ON s.id = e.system_id WHERE i.intervention_id = ?`,
     [interventionId],
@@ -49,11 +54,13 @@ export async function listUnits(store, interventionId) {
     "inspection_id",
   );
 
-  const units = rows.map(({ inspection, equipment, search_text, system_name }) => ({
+  const units = rows.map(({ inspection, equipment, search_text, system_name, ...row }) => ({
     id: inspection.id,
     equipment,
     searchText: search_text,
     systemName: system_name ?? "",
+    hasUnrepairedDefect: Boolean(row.has_unrepaired_defect),
+    unfulfilledDeadline: row.deadline,
     ...summarizeInspection({
       inspection,
       equipment,
@@ -67,7 +74,7 @@ export async function listUnits(store, interventionId) {
 export function useUnits(interventionId, queryOptions) {
   return useStoreQuery({
     key: ["units", interventionId],
-    tables: UNIT_TABLES,
+    tables: [...UNIT_TABLES, "defects", "equipment_deadlines"],
     read: (store) => listUnits(store, interventionId),
     ...queryOptions,
   });

@@ -1,12 +1,13 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { useEquipmentDefects } from "../../queries/defects";
-import { RowCard, SectionHeader } from "../common";
+import { Button, RowCard, SectionHeader } from "../common";
 import { DefectRow } from "./DefectRow";
-import { RaiseDefectButton } from "./RaiseDefectButton";
 
 export function EquipmentDefectsSection({ equipment }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const defects = useEquipmentDefects(equipment.id).data ?? [];
   return (
     <>
@@ -20,7 +21,14 @@ export function EquipmentDefectsSection({ equipment }) {
           </RowCard>
         </>
       )}
-      {!equipment.retired_on && <RaiseDefectButton equipmentId={equipment.id} />}
+      {!equipment.retired_on && (
+        <Button
+          variant="secondary"
+          icon="flag-outline"
+          label={t("defects.raise")}
+          onPress={() => navigation.navigate("RaiseDefect", { equipmentId: equipment.id })}
+        />
+      )}
     </>
   );
 }

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { useEquipmentDefects } from "../../queries/defects";
 import { Card, Divider, SectionHeader } from "../common";
 import { DefectRow } from "./DefectRow";
-import { RaiseDefectButton } from "./RaiseDefectButton";
 import { RepairSwitch } from "./RepairSwitch";
 
 /** A unit's open defects during a visit, and those that the visit repaired. */
@@ -24,9 +23,6 @@ export function UnitDefectsSection({ intervention, equipment, isEditable }) {
           )}
         </Card>
       ))}
-      {isEditable && !equipment.retired_on && (
-        <RaiseDefectButton equipmentId={equipment.id} interventionId={intervention.id} />
-      )}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button, CardList, Screen, SectionHeader } from "../../components/common";
 import { EquipmentDeadlinesSection } from "../../components/deadlines/EquipmentDeadlinesSection";
 import { EquipmentDefectsSection } from "../../components/deadlines/EquipmentDefectsSection";
+import { OverdueDeadlinesBanner } from "../../components/deadlines/OverdueDeadlinesBanner";
 import { ReadingTrendsSection } from "../../components/deadlines/ReadingTrendsSection";
 import { EquipmentPlanCard } from "../../components/plans/EquipmentPlanCard";
 import { HistoryRow } from "../../components/sites/HistoryRow";
@@ -25,6 +26,7 @@ function EquipmentContent({ equipment }) {
       renderItem={(intervention) => <HistoryRow isForEquipment intervention={intervention} />}
       header={
         <>
+          <OverdueDeadlinesBanner equipment={equipment} />
           <NextDueHero equipment={equipment} />
           <EquipmentDefectsSection equipment={equipment} />
           <EquipmentPlanCard equipment={equipment} />

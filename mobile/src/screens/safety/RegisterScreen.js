@@ -6,13 +6,11 @@ import {
   Banner,
   Button,
   Card,
-  Column,
   EmptyState,
   FilterChip,
   FilterChipRow,
   KeyValueRow,
   QueryState,
-  Row,
   Screen,
 } from "../../components/common";
 import { PdfButtons } from "../../components/documents/PdfButtons";
@@ -54,17 +52,14 @@ function PeriodFields({ period, presets, error, onChange }) {
           />
         ))}
       </FilterChipRow>
-      <Row>
-        {["from", "to"].map((name) => (
-          <Column key={name} isFlexible>
-            <DateField
-              label={t(`register.${name}`)}
-              value={period[name]}
-              onChange={(date) => onChange({ ...period, [name]: date })}
-            />
-          </Column>
-        ))}
-      </Row>
+      {["from", "to"].map((name) => (
+        <DateField
+          key={name}
+          label={t(`register.${name}`)}
+          value={period[name]}
+          onChange={(date) => onChange({ ...period, [name]: date })}
+        />
+      ))}
       {error && <Banner tone="error" message={t(`register.periodErrors.${error}`)} />}
     </>
   );

@@ -32,7 +32,9 @@ export function DeadlineRow({ unit, today }) {
       equipment={unit}
       tone={tone}
       subtitle={joinDetails(unit.site_name, getEquipmentIdentifier(unit) ?? unit.location)}
-      trailing={<DueChip dueDate={dueDate} today={today} tone={hasOnlyFlags ? "neutral" : tone} />}
+      trailing={
+        <DueChip isShort dueDate={dueDate} today={today} tone={hasOnlyFlags ? "neutral" : tone} />
+      }
       onPress={() => navigation.navigate("EquipmentDetail", { equipmentId: unit.id })}
     >
       {remarks.length > 0 && (

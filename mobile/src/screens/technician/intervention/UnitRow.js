@@ -3,6 +3,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Avatar, ListRow, StatusChip } from "../../../components/common";
+import { UnitReminders } from "../../../components/deadlines/UnitReminders";
 import { getEquipmentIconName, getEquipmentIdentifier } from "../../../domain/equipment";
 import { isUnitToDo } from "../../../domain/inspections";
 import { joinDetails } from "../../../utils/formatter";
@@ -53,6 +54,10 @@ export const UnitRow = memo(function UnitRow({ unit, collaboratorName, isFinishe
         )
       }
       onPress={() => navigation.navigate("Inspection", { inspectionId: unit.id })}
-    />
+    >
+      {!isFinished && (unit.hasUnrepairedDefect || unit.unfulfilledDeadline) && (
+        <UnitReminders unit={unit} />
+      )}
+    </ListRow>
   );
 });

@@ -1,7 +1,10 @@
 // Keeps the synced tables equal to their definitions in tables.js. Every column can be computed
 // from `data`, so a changed definition needs a rebuild of its table and no written migration.
 
+import difference from "lodash/difference";
+
 import { readValue, writeValue } from "./keyValues";
+import { markRowsStale } from "./staleRows";
 import { writeVisibleRows } from "./syncedRows";
 import { SYNCED_TABLES } from "./tables";
 
@@ -55,11 +58,14 @@ export async function updateSyncedTables(transaction) {
     sqlByTable[table] = buildSyncedTableSql(table, definition);
     if (storedSqlByTable[table] === undefined) {
       await transaction.executeScript(sqlByTable[table]);
-      // An earlier app version skipped this table's changes, so the pull starts again.
-      await writeValue(transaction, "sync_state", "cursor", null);
     } else if (storedSqlByTable[table] !== sqlByTable[table]) {
       await rebuildTable(transaction, table, sqlByTable[table]);
     }
+  }
+  const storedTables = Object.keys(storedSqlByTable);
+  if (storedTables.length > 0 && difference(Object.keys(sqlByTable), storedTables).length > 0) {
+    // An earlier app version skipped the new tables' changes.
+    await markRowsStale(transaction);
   }
   await writeValue(transaction, "sync_state", "schema", sqlByTable);
 }

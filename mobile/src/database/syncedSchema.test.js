@@ -1,6 +1,7 @@
 import times from "lodash/times";
 
 import { createTestStore, listOutboxEntries } from "../../../dev/testing/testStore";
+import { finishReload } from "../sync/reload";
 import { readValue, writeValue } from "./keyValues";
 import { updateSyncedTables } from "./syncedSchema";
 
@@ -35,4 +36,14 @@ test("a new table restarts the pull", async () => {
   await store.runTransaction(updateSyncedTables);
 
   expect(await readValue(store, "sync_state", "cursor")).toBeNull();
+});
+
+test("a row that the restarted pull does not bring back is removed", async () => {
+  const store = await createTestStore({ rows: { equipment: [{ id: "deleted-meanwhile" }] } });
+  await simulateEarlierVersion(store, { alterSql: "DROP TABLE sites" });
+  await store.runTransaction(updateSyncedTables);
+
+  await finishReload(store);
+
+  expect(await store.getRow("equipment", "deleted-meanwhile")).toBeNull();
 });

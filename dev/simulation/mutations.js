@@ -1,11 +1,15 @@
 // Deliberate defects, applied from outside the product, that the simulation must catch.
 
-/** The server forgets each push's results, so it applies a repeated entry again. */
+/** The server forgets an entry's result when the entry comes again, so it applies it again. */
 function disableIdempotency(simulation) {
   const { sendRequest, server } = simulation;
-  simulation.sendRequest = async (...request) => {
-    await server.queryRows("DELETE FROM entry_records WHERE org_id = $1", [simulation.orgId]);
-    return sendRequest(...request);
+  simulation.sendRequest = async (device, config, send) => {
+    if (config.url === "/sync/push") {
+      const entryIds = JSON.parse(config.data).entries.map(({ id }) => id);
+      const sql = "DELETE FROM entry_records WHERE org_id = $1 AND id = ANY($2)";
+      await server.queryRows(sql, [simulation.orgId, entryIds]);
+    }
+    return sendRequest(device, config, send);
   };
 }
 

@@ -102,7 +102,8 @@ beforeAll(async () => {
   await loseServerData();
   await runDocumentedCommands("Restore");
   await server.restartApi();
-  await syncInOrder(signer, colleague, office, signer, colleague, office, signer);
+  // The signing first lacks its intervention, and then the office's photo.
+  await syncInOrder(signer, colleague, office, colleague, signer, office, signer);
 }, SETUP_TIMEOUT_MS);
 
 afterAll(async () => {

@@ -9,7 +9,7 @@ import { startSimulationServer } from "./server";
 
 const DEFAULT_RUN_COUNT = 5;
 const PRINTED_VIOLATION_COUNT = 3;
-const PROGRESS_INTERVAL = 25;
+const PROGRESS_INTERVAL = 10;
 
 function readPositiveInteger(name, defaultValue) {
   const value = Number(process.env[name] ?? defaultValue);
@@ -28,22 +28,31 @@ function printFailure(seed, { steps, violations }, shouldPrintSteps) {
   console.error(`Repeat it with: SIMULATION_SEED=${seed} npm run test:simulation`);
 }
 
-async function runSeeds(server, seeds) {
-  const failedSeeds = [];
-  const stepNames = [];
-  for (const [index, seed] of seeds.entries()) {
+/** Stops early, without counting the interrupted seed, once signal is aborted. */
+async function runSeeds(server, seeds, signal) {
+  const summary = { finishedCount: 0, failedSeeds: [], stepNames: [], resultCodes: [] };
+  for (const seed of seeds) {
     const result = await runSeed(server, seed);
-    stepNames.push(...result.steps.map(({ name }) => name));
+    if (signal.aborted) break;
+    summary.finishedCount += 1;
+    summary.stepNames.push(...result.steps.map(({ name }) => name));
+    summary.resultCodes.push(...result.resultCodes);
     if (result.violations.length > 0) {
-      failedSeeds.push(seed);
+      summary.failedSeeds.push(seed);
       printFailure(seed, result, seeds.length === 1);
     }
-    if ((index + 1) % PROGRESS_INTERVAL === 0) {
-      console.log(`Finished ${index + 1} of ${seeds.length} seeds; ${failedSeeds.length} failed`);
+    if (summary.finishedCount % PROGRESS_INTERVAL === 0) {
+      console.log(`Finished seed ${seed}; ${summary.failedSeeds.length} failed so far`);
     }
   }
+  return summary;
+}
+
+function printSummary(seeds, { finishedCount, failedSeeds, stepNames, resultCodes }) {
   console.log("Steps:", countBy(stepNames.sort()));
-  return failedSeeds;
+  console.log("Results of entries:", countBy(resultCodes.sort()));
+  const outcome = failedSeeds.length > 0 ? `failed: ${failedSeeds.join(", ")}` : "none failed";
+  console.log(`Finished ${finishedCount} of ${seeds.length} seeds from ${seeds[0]}; ${outcome}`);
 }
 
 async function main() {
@@ -51,12 +60,17 @@ async function main() {
   const defaultRunCount = process.env.SIMULATION_SEED ? 1 : DEFAULT_RUN_COUNT;
   const runCount = readPositiveInteger("SIMULATION_RUN_COUNT", defaultRunCount);
   const seeds = range(firstSeed, firstSeed + runCount);
+  const interruption = new AbortController();
+  for (const signalName of ["SIGINT", "SIGTERM"]) {
+    process.on(signalName, () => interruption.abort());
+  }
+
   const server = await startSimulationServer();
   try {
-    const failedSeeds = await runSeeds(server, seeds);
-    const outcome = failedSeeds.length > 0 ? `failed: ${failedSeeds.join(", ")}` : "all passed";
-    console.log(`Seeds ${firstSeed} to ${seeds.at(-1)}: ${outcome}`);
-    process.exitCode = failedSeeds.length > 0 ? 1 : 0;
+    const summary = await runSeeds(server, seeds, interruption.signal);
+    printSummary(seeds, summary);
+    const hasPassed = summary.finishedCount === runCount && summary.failedSeeds.length === 0;
+    process.exitCode = hasPassed ? 0 : 1;
   } finally {
     await server.stop();
   }

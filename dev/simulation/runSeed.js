@@ -1,3 +1,4 @@
+import pick from "lodash/pick";
 import waitFor from "p-wait-for";
 
 import { CodedError } from "../../mobile/src/domain/errors";
@@ -42,6 +43,7 @@ function createSimulation(server, seed) {
     ledger: createLedger(),
     devices: [],
     steps: [],
+    resultCodes: [],
     violations: [],
     hasFaults: false,
     recordStep: (device, name, note = "") =>
@@ -164,7 +166,7 @@ async function setUpOrganisation(simulation) {
 /**
  * Runs one seed in a new organisation.
  * @param {(simulation: Simulation) => void} [mutation] one of MUTATIONS
- * @returns {Promise<{steps: object[], violations: {invariant: string, details: object}[]}>}
+ * @returns {Promise<{steps: object[], resultCodes: string[], violations: object[]}>}
  */
 export async function runSeed(server, seed, mutation) {
   const simulation = createSimulation(server, seed);
@@ -180,5 +182,5 @@ export async function runSeed(server, seed, mutation) {
   } finally {
     await Promise.all(simulation.devices.map((device) => device.interruptSync(device.dispose)));
   }
-  return { steps: simulation.steps, violations: simulation.violations };
+  return pick(simulation, ["steps", "resultCodes", "violations"]);
 }

@@ -22,6 +22,8 @@ export function createServerObserver(simulation) {
   const snapshotByInterventionId = new Map();
 
   function checkResult(entry, result) {
+    if (!resultByEntryId.has(entry.id))
+      simulation.resultCodes.push(result.error?.code ?? "accepted");
     const firstResult = resultByEntryId.get(entry.id) ?? result;
     resultByEntryId.set(entry.id, firstResult);
     if (!isEqual(result, firstResult)) {

@@ -3,6 +3,7 @@ import { runSeed } from "./runSeed";
 import { startSimulationServer } from "./server";
 
 const STARTUP_TIMEOUT_MS = 240_000;
+const MAX_MUTATED_SEED = 4;
 
 let server;
 
@@ -12,9 +13,13 @@ beforeAll(async () => {
 
 afterAll(() => server?.stop());
 
-async function listViolatedInvariants(seed, mutation) {
-  const { violations } = await runSeed(server, seed, mutation);
-  return violations.map(({ invariant }) => invariant);
+/** Returns the invariants of the first seed that fails. Not every seed repeats a push. */
+async function listViolatedInvariants(mutation) {
+  for (let seed = 1; seed <= MAX_MUTATED_SEED; seed += 1) {
+    const { violations } = await runSeed(server, seed, mutation);
+    if (violations.length > 0) return violations.map(({ invariant }) => invariant);
+  }
+  return [];
 }
 
 test.each([1, 2, 3])("seed %i violates no invariant", async (seed) => {
@@ -22,9 +27,9 @@ test.each([1, 2, 3])("seed %i violates no invariant", async (seed) => {
 });
 
 test("a server without idempotency is caught", async () => {
-  expect(await listViolatedInvariants(1, MUTATIONS.disableIdempotency)).toContain("exactly_once");
+  expect(await listViolatedInvariants(MUTATIONS.disableIdempotency)).toContain("exactly_once");
 });
 
 test("a device without the seq check is caught", async () => {
-  expect(await listViolatedInvariants(1, MUTATIONS.disableSeqCheck)).toContain("device_rows");
+  expect(await listViolatedInvariants(MUTATIONS.disableSeqCheck)).toContain("device_rows");
 });

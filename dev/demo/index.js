@@ -2,6 +2,7 @@ import { createCleanupStack } from "../stack/cleanupStack";
 import { createOrganisation } from "../testing/accounts";
 import { openDevice, syncDevice } from "./devices";
 import { loadCatalogue } from "./loadCatalogue";
+import { loadDeadlines } from "./loadDeadlines";
 import { loadFloorPlan } from "./loadFloorPlan";
 import { loadOrders } from "./loadOrders";
 import { loadRound } from "./loadRound";
@@ -51,6 +52,7 @@ async function loadOrganisation(server, logins, cleanup) {
   const office = await openDevice(server, members.admin, cleanup);
   await loadCatalogue(office.store, media);
   await loadFloorPlan(office.store, media);
+  await loadDeadlines(office.store);
   await loadOrders(office.store);
   const plannedVisits = await loadRounds(office.store, members);
   await syncDevice(office);

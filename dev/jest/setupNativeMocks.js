@@ -6,6 +6,12 @@ import { configure } from "@testing-library/react-native";
 // The default of 1 s is too short for a screen's queries on a busy computer.
 configure({ asyncUtilTimeout: 15_000 });
 
+// Screens run on a real store, whose commits arrive at any time, so act() cannot enclose every
+// update. Tests wait for the result with findBy and waitFor instead.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
@@ -26,12 +32,6 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 80 }),
-}));
-
-// It reports its first load from an animation frame, which is a state update outside act().
-jest.mock("@shopify/flash-list/dist/recyclerview/hooks/useOnLoad", () => ({
-  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/hooks/useOnLoad"),
-  useOnListLoad: () => ({ isLoaded: true }),
 }));
 
 jest.mock("expo-crypto", () => require("./expoCryptoMock"));

@@ -76,11 +76,9 @@ export function ListDetailNavigator({ route }) {
           />
         )}
       </Stack.Screen>
-      {DETAIL_ROUTE_NAMES[route.name]
-        .filter((name) => name in routes)
-        .map((name) => (
-          <Stack.Screen key={name} name={name} component={routes[name]} />
-        ))}
+      {DETAIL_ROUTE_NAMES[route.name].map((name) => (
+        <Stack.Screen key={name} name={name} component={routes[name]} />
+      ))}
     </Stack.Navigator>
   );
 }

@@ -18,15 +18,13 @@ export function TabNavigator() {
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition: isTablet ? "left" : "bottom" }}
     >
-      {ROLE_MENUS[role].tabs
-        .filter((name) => name in routes)
-        .map((name) => (
-          <Tabs.Screen
-            key={name}
-            name={name}
-            component={isTablet && name in DETAIL_ROUTE_NAMES ? ListDetailNavigator : routes[name]}
-          />
-        ))}
+      {ROLE_MENUS[role].tabs.map((name) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={isTablet && name in DETAIL_ROUTE_NAMES ? ListDetailNavigator : routes[name]}
+        />
+      ))}
     </Tabs.Navigator>
   );
 }

@@ -9,7 +9,6 @@ import { joinDetails } from "../../utils/formatter";
 export function MoreScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const isRegistered = (name) => navigation.getParent().getState().routeNames.includes(name);
 
   function renderEntry(routeName) {
     const { icon, labelKey, menuLabelKey = labelKey } = DESTINATIONS[routeName];
@@ -37,7 +36,7 @@ export function MoreScreen({ navigation }) {
       {ROLE_MENUS[user.role].moreSections.map(({ titleKey, routeNames }) => (
         <Column key={titleKey} gap="sm">
           <SectionHeader variant="eyebrow" title={t(titleKey)} />
-          <RowCard>{routeNames.filter(isRegistered).map(renderEntry)}</RowCard>
+          <RowCard>{routeNames.map(renderEntry)}</RowCard>
         </Column>
       ))}
     </Screen>

@@ -1,4 +1,4 @@
-import { act, fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { renderScreen } from "../../../../dev/testing/renderScreen";
@@ -21,7 +21,7 @@ function renderSignature(rows = buildSignableVisit()) {
 }
 
 async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole("button", { name }));
+  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 async function drawSignature() {

@@ -7,9 +7,11 @@ import {
   within,
 } from "@testing-library/react-native";
 import * as ImagePicker from "expo-image-picker";
+import times from "lodash/times";
 
 import {
   buildAnswer,
+  buildEquipment,
   buildIntervention,
   buildInterventionRows,
   INSPECTION_ID,
@@ -18,6 +20,8 @@ import {
 import { renderScreen } from "../../../../dev/testing/renderScreen";
 import { settleEntries } from "../../../../dev/testing/settleEntries";
 import { createTestStore, listOutboxEntries, seedRows } from "../../../../dev/testing/testStore";
+import * as equipmentRules from "../../domain/equipment";
+import { buildInspection } from "../../domain/inspections";
 import { InspectionScreen } from "./InspectionScreen";
 import { InterventionScreen } from "./InterventionScreen";
 import * as answerText from "./inspection/useAnswerText";
@@ -123,6 +127,27 @@ test("an answer renders only its own item again", async () => {
 
   await screen.findByText("Counts as a defect.");
   expect(new Set(useAnswerTextSpy.mock.calls.map(([item]) => item.key))).toEqual(new Set(["seal"]));
+});
+
+test("an answer renders only its own row of 80 units again", async () => {
+  const equipment = ["powder", ...times(79, (index) => `unit-${index}`)].map((id, index) =>
+    buildEquipment(id, { sort_index: index }),
+  );
+  const inspections = equipment.map(({ id }) =>
+    buildInspection({
+      interventionId: INTERVENTION_ID,
+      equipmentId: id,
+      checklistVersionId: "version",
+    }),
+  );
+  const { store } = await renderIntervention({ rows: { equipment, inspections } });
+  await screen.findByText(/0 of 80/);
+  const getIdentifierSpy = jest.spyOn(equipmentRules, "getEquipmentIdentifier");
+
+  await act(() => seedRows(store, { checklist_answers: [buildAnswer("seal", true)] }));
+
+  await screen.findByText(/1 of 4/);
+  expect(getIdentifierSpy.mock.calls.map(([unit]) => unit.id)).toEqual(["powder"]);
 });
 
 test("a denied camera is explained, with the way to the settings", async () => {

@@ -82,10 +82,13 @@ def read_changes(
     org_id: UUID,
     *conditions: ColumnElement[bool],
     parameters: Mapping[str, object] | None = None,
+    limit: int | None = None,
 ) -> list[RowChange]:
-    """Read the rows of `model` in `org_id` that match `conditions`."""
+    """Read the rows of `model` in `org_id` that match `conditions`; the first `limit` by `seq`."""
     table_name = model.__tablename__
     statement = _select_changes(table_name).where(model.org_id == org_id, *conditions)
+    if limit is not None:
+        statement = statement.order_by(model.seq).limit(limit)
     return [
         RowChange(table_name, *row)
         for row in db.session.connection().execute(statement, parameters).all()

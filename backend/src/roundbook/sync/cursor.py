@@ -7,14 +7,21 @@ from roundbook.database.models import SyncCounter
 from roundbook.domain.enums import Role
 from roundbook.errors.base import InvalidRequestError
 from roundbook.errors.sync import CursorExpiredError
+from roundbook.sync.tables import SYNCED_TABLES
 
 
 class Cursor(NamedTuple):
     epoch: UUID
     role: Role
-    # The head when the first sync began. Up to it, old history is omitted.
-    first_head: int
+    # The position in the change feed. A first sync reads the rows up to it, without old history.
     seq: int
+    # During a first sync, the table that it has reached and the last `seq` read from that table.
+    table_name: str = ""
+    table_seq: int = 0
+
+    @property
+    def is_first_sync(self) -> bool:
+        return self.table_name != ""
 
     def encode(self) -> str:
         return ".".join(map(str, self))
@@ -23,14 +30,18 @@ class Cursor(NamedTuple):
 def decode_cursor(text: str, counter: SyncCounter, role: Role) -> Cursor:
     """Parse `text` and check that it still describes what the server would send."""
     try:
-        epoch, cursor_role, first_head, seq = text.split(".")
-        cursor = Cursor(UUID(epoch), Role(cursor_role), abs(int(first_head)), abs(int(seq)))
+        epoch, cursor_role, seq, table_name, table_seq = text.split(".")
+        cursor = Cursor(
+            UUID(epoch), Role(cursor_role), abs(int(seq)), table_name, abs(int(table_seq))
+        )
+        if cursor.is_first_sync and table_name not in SYNCED_TABLES:
+            raise ValueError(table_name)
     except ValueError:
         raise InvalidRequestError(fields={"since": ["Not a cursor of this API."]}) from None
     if cursor.epoch != counter.epoch:
         raise CursorExpiredError(reason="epoch", epoch=counter.epoch)
     if cursor.role != role:
         raise CursorExpiredError(reason="role", epoch=counter.epoch)
-    if max(cursor.seq, cursor.first_head) > counter.seq:
+    if max(cursor.seq, cursor.table_seq) > counter.seq:
         raise CursorExpiredError(reason="seq", epoch=counter.epoch)
     return cursor

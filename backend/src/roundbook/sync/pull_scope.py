@@ -4,6 +4,7 @@ They use the bind parameters `org_id`, `user_id` and `history_start`.
 """
 
 from datetime import datetime
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -14,11 +15,13 @@ from sqlalchemy import (
     Date,
     DateTime,
     Select,
+    SQLColumnExpression,
     Uuid,
     and_,
     any_,
     bindparam,
     cast,
+    func,
     or_,
     select,
     true,
@@ -85,7 +88,14 @@ def _select_current_interventions() -> CompoundSelect[Any]:
     )
 
 
-def _build_first_sync_conditions() -> dict[str, ColumnElement[bool]]:
+def _is_in_result(
+    column: SQLColumnExpression[Any], statement: Select[UUID] | CompoundSelect[Any]
+) -> ColumnElement[bool]:
+    """Unlike `IN`, this makes the planner probe the index of `column` instead of the history."""
+    return column == any_(func.array(statement.scalar_subquery()))
+
+
+def _build_history_conditions() -> dict[str, ColumnElement[bool]]:
     current_interventions = _select_current_interventions()
     is_current_round = or_(
         Round.date >= cast(HISTORY_START, Date), Round.status != RoundStatus.DONE
@@ -94,13 +104,13 @@ def _build_first_sync_conditions() -> dict[str, ColumnElement[bool]]:
     return {
         "defects": or_(Defect.resolved_at.is_(None), Defect.resolved_at >= HISTORY_START),
         "rounds": is_current_round,
-        "round_stops": RoundStop.round_id.in_(current_rounds),
-        "interventions": Intervention.id.in_(current_interventions.subquery().select()),
-        "reports": Report.intervention_id.in_(current_interventions),
-        "deliveries": Delivery.intervention_id.in_(current_interventions.subquery().select()),
-        "invoices": Invoice.intervention_id.in_(current_interventions.subquery().select()),
-        "credit_notes": CreditNote.intervention_id.in_(current_interventions),
-        "collections": Collection.intervention_id.in_(current_interventions.subquery().select()),
+        "round_stops": _is_in_result(RoundStop.round_id, current_rounds),
+        "interventions": _is_in_result(Intervention.id, current_interventions),
+        "reports": _is_in_result(Report.intervention_id, current_interventions),
+        "deliveries": _is_in_result(Delivery.intervention_id, current_interventions),
+        "invoices": _is_in_result(Invoice.intervention_id, current_interventions),
+        "credit_notes": _is_in_result(CreditNote.intervention_id, current_interventions),
+        "collections": _is_in_result(Collection.intervention_id, current_interventions),
         "part_orders": or_(
             PartOrder.status.in_(OPEN_ORDER_STATUSES), PartOrder.created_at >= HISTORY_START
         ),
@@ -110,17 +120,21 @@ def _build_first_sync_conditions() -> dict[str, ColumnElement[bool]]:
     }
 
 
-def build_scope_conditions(table: SyncedTable, *, is_first_sync: bool) -> list[ColumnElement[bool]]:
-    """Return disjoint conditions, each of which an index can serve; the scope is their union."""
-    if table.reach is Reach.ON_DEMAND:
-        return []
+@cache
+def build_first_sync_condition(table: SyncedTable) -> ColumnElement[bool]:
+    """Select the table's rows without old history, and the details of the user's open work."""
     if table.reach is Reach.ORGANISATION:
-        return [_build_first_sync_conditions().get(table.name, true()) if is_first_sync else true()]
+        return _build_history_conditions().get(table.name, true())
+    intervention_id = db.metadata.tables[table.name].c.intervention_id
+    open_interventions = _select_own_interventions().where(Intervention.closed_at.is_(None))
+    is_open_work = _is_in_result(intervention_id, open_interventions)
+    return is_open_work | intervention_id.is_(None) if table.model is Attachment else is_open_work
 
-    own_interventions = _select_own_interventions()
-    if is_first_sync:
-        own_interventions = own_interventions.where(Intervention.closed_at.is_(None))
-    conditions = [db.metadata.tables[table.name].c.intervention_id.in_(own_interventions)]
-    if table.model is Attachment:
-        return [*conditions, Attachment.intervention_id.is_(None)]
-    return [*conditions]
+
+def build_feed_conditions(table: SyncedTable) -> list[ColumnElement[bool]]:
+    """Return disjoint conditions, each of which an index can serve; the scope is their union."""
+    if table.reach is Reach.ORGANISATION:
+        return [true()]
+    intervention_id = db.metadata.tables[table.name].c.intervention_id
+    is_own_work = intervention_id.in_(_select_own_interventions())
+    return [is_own_work, intervention_id.is_(None)] if table.model is Attachment else [is_own_work]

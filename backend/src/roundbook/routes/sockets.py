@@ -8,11 +8,13 @@ from dataclasses import dataclass, field
 from typing import Any, TypeVar
 from uuid import UUID
 
+import orjson
 import socketio
 from flask import Flask
 from pydantic import ValidationError
 from redis import RedisError
 from redis.asyncio import Redis
+from socketio.packet import Packet
 from sqlalchemy.exc import SQLAlchemyError
 
 from roundbook.config import Settings
@@ -36,6 +38,23 @@ T = TypeVar("T")
 REVALIDATION_INTERVAL_SECONDS = 30
 RECONNECT_DELAY_SECONDS = 1
 MAX_MESSAGE_BYTES = 16 * 1024
+
+
+class OrjsonCodec:
+    """orjson behind the interface of the json module."""
+
+    loads = staticmethod(orjson.loads)
+
+    @staticmethod
+    def dumps(value: object, **_options: object) -> str:
+        return orjson.dumps(value).decode()
+
+
+class TextPacket(Packet):  # type: ignore[misc]
+    """Every process encodes every event, so it is neither searched for bytes nor slow to encode."""
+
+    uses_binary_events = False
+    json = OrjsonCodec
 
 
 @dataclass
@@ -174,6 +193,7 @@ def create_socket_server(app: Flask) -> tuple[socketio.AsyncServer, DeviceNamesp
     settings: Settings = app.config["SETTINGS"]
     server = socketio.AsyncServer(
         async_mode="asgi",
+        serializer=TextPacket,
         client_manager=socketio.AsyncRedisManager(
             str(settings.redis_url), channel=settings.redis_prefix + EVENT_CHANNEL
         ),

@@ -24,7 +24,7 @@ const CODE_COLUMNS = {
  * The synced tables. Each has the columns `id`, `seq` and `data` (the visible row as JSON), and:
  * - fields: virtual columns that read the field of the same name from `data`
  * - derived: stored columns, computed from the row on every write
- * - indexes: comma-separated column lists
+ * - indexes: comma-separated column lists. Trailing columns let a filter skip the row's JSON.
  * - sparseIndexes: columns indexed only where they are not null
  */
 export const SYNCED_TABLES = {
@@ -34,7 +34,7 @@ export const SYNCED_TABLES = {
   sites: {
     fields: ["name", "address", "lat", "lng", "retired_on"],
     derived: { search_text: deriveSearchText("name", "address", "contact_name") },
-    indexes: ["name, id"],
+    indexes: ["name, id, retired_on"],
   },
   systems: {
     fields: ["site_id", "name", "kind", "lat", "lng", "retired_on"],
@@ -103,7 +103,10 @@ export const SYNCED_TABLES = {
     indexes: ["name, id", "code"],
     sparseIndexes: ["normalized_code"],
   },
-  rounds: { fields: ["date", "name", "status", "technician_ids"], indexes: ["date, id"] },
+  rounds: {
+    fields: ["date", "name", "status", "technician_ids"],
+    indexes: ["date, id, status, technician_ids"],
+  },
   round_stops: {
     fields: ["round_id", "site_id", "position", "intervention_id", "skip_reason"],
     indexes: ["round_id, position", "site_id"],
@@ -121,7 +124,7 @@ export const SYNCED_TABLES = {
       "creator_ids",
       "created_at",
     ],
-    indexes: ["site_id, created_at", "status, created_at"],
+    indexes: ["site_id, created_at", "status, created_at, creator_ids"],
     sparseIndexes: ["round_stop_id", "follow_up_of_id"],
   },
   inspections: {

@@ -9,7 +9,7 @@ export const ROUND_TABLES = ["rounds", "round_stops", "interventions", "sites"];
 /** A first sync brings this many days of finished rounds. */
 const SYNCED_HISTORY_DAY_COUNT = 30;
 const NO_LIMIT = -1;
-const IS_ASSIGNED = "? IN (SELECT value FROM json_each(technician_ids))";
+const IS_ASSIGNED = "instr(technician_ids, json_quote(?))";
 
 function attachStopState({ intervention_status, ...stop }) {
   // Only a finished intervention can be missing from the device, and a cancelled one is unlinked.
@@ -81,7 +81,7 @@ export async function getAgenda(store, today) {
     `SELECT intervention.data, site.data AS site_data FROM interventions AS intervention
      CROSS JOIN sites AS site ON site.id = intervention.site_id
      WHERE intervention.status IN ('open', 'in_progress', 'awaiting_signature')
-       AND ? IN (SELECT value FROM json_each(intervention.creator_ids))
+       AND instr(intervention.creator_ids, json_quote(?))
      ORDER BY intervention.created_at`,
     [store.userId],
   );

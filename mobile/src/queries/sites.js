@@ -16,11 +16,13 @@ export const SITE_COUNT_COLUMNS = `
 /** Lists sites by name, retired ones last, with the counts of their equipment in service. */
 export function listSites(store, { searchText, today, includesRetired, limit }) {
   const search = buildSearchCondition("search_text", searchText);
+  // Only the order by name alone can follow the index and stop at the limit.
+  const order = includesRetired ? "retired_on IS NOT NULL, name, id" : "name, id";
   return store.queryRows(
     `SELECT s.data, ${SITE_COUNT_COLUMNS}
      FROM (
        SELECT id, data FROM sites WHERE (? OR retired_on IS NULL) AND ${search.sql}
-       ORDER BY retired_on IS NOT NULL, name, id LIMIT ?
+       ORDER BY ${order} LIMIT ?
      ) AS s`,
     [today, includesRetired ? 1 : 0, ...search.params, limit],
   );

@@ -1,13 +1,11 @@
 """Append-only answers. Most pushed entries are answers, so this module uses only cached lookups."""
 
-from collections.abc import Iterator
 from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
 from roundbook.controllers.attachments import add_attachment
 from roundbook.controllers.intervention_access import get_editable_intervention
-from roundbook.database.base import SyncedRow
 from roundbook.database.models import Attachment, ChecklistAnswer, ChecklistVersion, Inspection
 from roundbook.domain.checklists import Item, matches_item_type
 from roundbook.domain.enums import OPERATIONS_ROLES, AttachmentKind, Operation
@@ -116,11 +114,9 @@ def create_answer(context: WriteContext, row_id: UUID, payload: ChecklistAnswerC
     add_answer(context, row_id, inspection, payload)
 
 
-def list_answer_preloads(payload: ChecklistAnswerCreate) -> Iterator[tuple[type[SyncedRow], UUID]]:
-    if payload.replaced_answer_id:
-        yield ChecklistAnswer, payload.replaced_answer_id
-    if payload.photo:
-        yield Attachment, payload.photo.id
+def preload_answers(context: WriteContext, payloads: list[ChecklistAnswerCreate]) -> None:
+    context.preload(ChecklistAnswer, filter(None, (item.replaced_answer_id for item in payloads)))
+    context.preload(Attachment, (item.photo.id for item in payloads if item.photo))
 
 
 ENTRY_HANDLERS = (
@@ -131,6 +127,6 @@ ENTRY_HANDLERS = (
         create_answer,
         OPERATIONS_ROLES,
         is_field_work=True,
-        list_preloads=list_answer_preloads,
+        preload=preload_answers,
     ),
 )

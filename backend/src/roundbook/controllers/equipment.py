@@ -1,5 +1,6 @@
 """Outbox entries of equipment: create, replace, edit, link a code, retire and delete."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from roundbook.controllers.deletion import delete_unreferenced_row
@@ -18,7 +19,7 @@ from roundbook.domain.scan_codes import SCAN_CODE_FIELDS
 from roundbook.errors.base import ApiError
 from roundbook.errors.sites import EquipmentReplacedError
 from roundbook.schemas.common import EmptyPayload
-from roundbook.schemas.equipment import EquipmentCreate, EquipmentUpdate
+from roundbook.schemas.equipment import EquipmentCreate, EquipmentFields, EquipmentUpdate
 from roundbook.sync.context import WriteContext
 from roundbook.sync.handlers import Conflict, EntryHandler
 
@@ -91,6 +92,11 @@ def delete_equipment(context: WriteContext, row_id: UUID, _payload: EmptyPayload
     )
 
 
+def preload_codes(context: WriteContext, payloads: Sequence[EquipmentFields]) -> None:
+    codes = (getattr(payload, field) for payload in payloads for field in SCAN_CODE_FIELDS)
+    ScanCodeIndex(context).preload(filter(None, codes))
+
+
 ENTRY_HANDLERS = (
     EntryHandler(
         Equipment,
@@ -99,6 +105,7 @@ ENTRY_HANDLERS = (
         create_equipment,
         OPERATIONS_ROLES,
         is_field_work=True,
+        preload=preload_codes,
     ),
     EntryHandler(Equipment, Operation.UPDATE, EquipmentUpdate, update_equipment, OPERATIONS_ROLES),
     EntryHandler(Equipment, Operation.DELETE, EmptyPayload, delete_equipment, OFFICE_ROLES),

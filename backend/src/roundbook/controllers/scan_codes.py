@@ -18,11 +18,11 @@ def get_codes(equipment: Equipment) -> dict[str, str]:
 
 
 class ScanCodeIndex:
-    """A cache over `scan_codes`. A bulk write shares one and calls `preload` first."""
+    """A cache over `scan_codes`, shared by one write. A bulk write calls `preload` first."""
 
     def __init__(self, context: WriteContext) -> None:
         self._context = context
-        self._owner_ids: dict[str, UUID | None] = {}
+        self._owner_ids: dict[str, UUID | None] = context.caches["scan_code_owners"]
 
     def preload(self, codes: Iterable[str]) -> None:
         missing_codes = {normalize_scan_code(code) for code in codes} - self._owner_ids.keys()

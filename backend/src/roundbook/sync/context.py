@@ -1,5 +1,6 @@
 """The one write path: lock the organisation, change rows, commit once, then publish."""
 
+from collections import defaultdict
 from collections.abc import Callable, Collection, Iterable, Iterator
 from contextlib import contextmanager
 from datetime import UTC, datetime
@@ -46,6 +47,8 @@ class WriteContext:
         self.callbacks: list[Callable[[], object]] = []
         # Set for a push from a device that has recently seen a restore; see `recovery`.
         self.is_recovering = False
+        # What controllers cache during this write, by name. A rollback empties each of them.
+        self.caches: dict[str, dict[Any, Any]] = defaultdict(dict)
         self._user_id = user_id
         # Keyed by the id's integer, which hashes several times faster than a UUID.
         self._rows: dict[tuple[type[SyncedRow], int], SyncedRow | None] = {}
@@ -149,6 +152,8 @@ class WriteContext:
             self.unit_of_work.new_rows.clear()
             db.session.expunge_all()
             self._rows.clear()
+            for cache in self.caches.values():
+                cache.clear()
             del self.callbacks[callback_count:]
             raise
 

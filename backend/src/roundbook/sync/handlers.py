@@ -1,6 +1,6 @@
 """The contract between the push loop and a resource's controller."""
 
-from collections.abc import Callable, Iterable, Mapping
+from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 from typing import Any, Generic, TypeVar
 from uuid import UUID
@@ -34,8 +34,8 @@ class EntryHandler(Generic[PayloadT]):
     is_field_work: bool = False
     # `apply` is also called for the insert of an existing row, which is otherwise rejected.
     has_derived_id: bool = False
-    # Rows to load with the batch, beyond those that the payload's foreign keys reference.
-    list_preloads: Callable[[PayloadT], Iterable[tuple[type[SyncedRow], UUID]]] | None = None
+    # Loads what the batch's payloads need, beyond the rows that their foreign keys reference.
+    preload: Callable[[WriteContext, list[PayloadT]], None] | None = None
 
 
 HandlerRegistry = Mapping[tuple[str, Operation], EntryHandler[Any]]

@@ -98,6 +98,7 @@ def _get_referenced_models(table_name: str) -> dict[str, type[SyncedRow]]:
 def _preload_rows(context: WriteContext, entries: list[ValidEntry]) -> None:
     """Load each entry's row and the rows that its payload references, one query per table."""
     row_ids: dict[type[SyncedRow], set[UUID]] = defaultdict(set)
+    payloads_by_preload: dict[Callable[..., None], list[object]] = defaultdict(list)
     for entry in entries:
         model = entry.handler.model
         row_ids[model].add(entry.row_id)
@@ -105,11 +106,12 @@ def _preload_rows(context: WriteContext, entries: list[ValidEntry]) -> None:
         for column_name, referenced_model in _get_referenced_models(model.__tablename__).items():
             if referenced_id := values.get(column_name):
                 row_ids[referenced_model].add(referenced_id)
-        if list_preloads := entry.handler.list_preloads:
-            for preloaded_model, row_id in list_preloads(entry.payload):
-                row_ids[preloaded_model].add(row_id)
+        if entry.handler.preload:
+            payloads_by_preload[entry.handler.preload].append(entry.payload)
     for model, ids in row_ids.items():
         context.preload(model, ids)
+    for preload, payloads in payloads_by_preload.items():
+        preload(context, payloads)
 
 
 def _apply_entry(context: WriteContext, entry: ValidEntry) -> Result:

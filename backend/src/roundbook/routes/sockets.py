@@ -14,7 +14,6 @@ from flask import Flask
 from pydantic import ValidationError
 from redis import RedisError
 from redis.asyncio import Redis
-from socketio.packet import Packet
 from sqlalchemy.exc import SQLAlchemyError
 
 from roundbook.config import Settings
@@ -50,7 +49,7 @@ class OrjsonCodec:
         return orjson.dumps(value).decode()
 
 
-class TextPacket(Packet):  # type: ignore[misc]
+class TextPacket(socketio.packet.Packet):  # type: ignore[misc]
     """Every process encodes every event, so it is neither searched for bytes nor slow to encode."""
 
     uses_binary_events = False

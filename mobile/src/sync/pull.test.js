@@ -20,7 +20,7 @@ describe("pull", () => {
   test("an interrupted pull resumes after its last stored page", async () => {
     const { api, device } = await createSyncFixture({ pageSize: 2 });
     writeSites(api, ["a", "b", "c", "d"]);
-    api.scriptRequests("/sync/pull", passRequest, dropRequest);
+    api.scriptRequests("/sync/pull", passRequest, dropRequest, dropRequest);
     await device.syncEngine.syncNow();
     await device.relaunch();
     const pullCount = api.countRequests("/sync/pull");
@@ -28,6 +28,35 @@ describe("pull", () => {
     await device.sync();
 
     expect(api.countRequests("/sync/pull")).toBe(pullCount + 1);
+    expect(await listSiteIds(device)).toEqual(["a", "b", "c", "d"]);
+  });
+
+  test("the next page is requested before the current one is stored", async () => {
+    const { api, device } = await createSyncFixture({ pageSize: 2 });
+    writeSites(api, ["a", "b", "c"]);
+    const events = [];
+    device.store.events.on("commit", (tables) => tables.includes("sites") && events.push("commit"));
+    device.interceptRequest = (config, send) => {
+      events.push("request");
+      return send(config);
+    };
+
+    await device.sync();
+
+    expect(events.slice(0, 3)).toEqual(["request", "request", "commit"]);
+  });
+
+  test("a change after the last page was read ahead arrives in the same pull", async () => {
+    const { api, device } = await createSyncFixture({ pageSize: 2 });
+    writeSites(api, ["a", "b", "c"]);
+    device.interceptRequest = async (config, send) => {
+      const response = await send(config);
+      if (response.data.includes('"row_id":"c"')) writeSites(api, ["d"]);
+      return response;
+    };
+
+    await device.sync();
+
     expect(await listSiteIds(device)).toEqual(["a", "b", "c", "d"]);
   });
 

@@ -1,4 +1,4 @@
-import { pullPage } from "./pull";
+import { createPuller } from "./pull";
 import { affectsOwnRounds, affectsSiteHistory, getPrefetchRange, prefetchRounds } from "./prefetch";
 import { createPusher } from "./push";
 import { finishReload, isCursorExpired, startReload } from "./reload";
@@ -13,12 +13,13 @@ const REQUEST_SUCCEEDED = { isOnline: true, lastError: null };
  */
 export function createSyncLoop(store, status, onBatchSettled) {
   const { pushBatch, resumeDeferredEntries } = createPusher(store);
+  const pullPage = createPuller(store);
   let isPullRequested = true;
   let prefetchedDate = null;
 
   async function pullNextPage(signal) {
     isPullRequested = false;
-    const page = await pullPage(store, signal);
+    const page = await pullPage(signal);
     if (
       (await affectsOwnRounds(store, page.changes)) ||
       (await affectsSiteHistory(store, page.changes))

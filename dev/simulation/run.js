@@ -9,7 +9,6 @@ import { startSimulationServer } from "./server";
 
 const DEFAULT_RUN_COUNT = 5;
 const PRINTED_VIOLATION_COUNT = 3;
-const PROGRESS_INTERVAL = 10;
 
 function readPositiveInteger(name, defaultValue) {
   const value = Number(process.env[name] ?? defaultValue);
@@ -40,9 +39,8 @@ async function runSeeds(server, seeds, signal) {
     if (result.violations.length > 0) {
       summary.failedSeeds.push(seed);
       printFailure(seed, result, seeds.length === 1);
-    }
-    if (summary.finishedCount % PROGRESS_INTERVAL === 0) {
-      console.log(`Finished seed ${seed}; ${summary.failedSeeds.length} failed so far`);
+    } else {
+      console.log(`Seed ${seed} passed with ${result.resultCodes.length} entries`);
     }
   }
   return summary;

@@ -2,13 +2,15 @@
 import { addDays, addMonths, differenceInCalendarDays, lightFormat, parseISO } from "date-fns";
 import memoize from "lodash/memoize";
 
+import { resolveTimeZone } from "./timeZones";
+
 export const DUE_SOON_DAY_COUNT = 30;
 
 // Parses the en-US pattern instead of calling formatToParts, whose support varies in Hermes.
 const getDateFormatter = memoize(
   (timeZone) =>
     new Intl.DateTimeFormat("en-US", {
-      timeZone,
+      timeZone: resolveTimeZone(timeZone),
       year: "numeric",
       month: "2-digit",
       day: "2-digit",

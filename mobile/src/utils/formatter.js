@@ -1,6 +1,7 @@
 import memoize from "lodash/memoize";
 
 import { getCurrencyExponent } from "../domain/money";
+import { resolveTimeZone } from "../domain/timeZones";
 import { i18n } from "../i18n";
 
 // Latin digits in both languages, to match serial numbers, labels and gauges.
@@ -40,7 +41,7 @@ function buildFormatter(language) {
   function formatDate(value, style = "long", timeZone = undefined) {
     const options = {
       ...DATE_STYLES[style],
-      timeZone: DATE_ONLY_PATTERN.test(value) ? "UTC" : timeZone,
+      timeZone: DATE_ONLY_PATTERN.test(value) ? "UTC" : resolveTimeZone(timeZone),
     };
     return getDateFormat(options).format(new Date(value));
   }
@@ -48,7 +49,8 @@ function buildFormatter(language) {
   /** Formats `HH:MM`, or a timestamp's time in timeZone (default: the device's). */
   function formatTime(value, timeZone = undefined) {
     if (TIME_ONLY_PATTERN.test(value)) return value.slice(0, 5);
-    return getDateFormat({ ...TIME_STYLE, timeZone }).format(new Date(value));
+    const options = { ...TIME_STYLE, timeZone: resolveTimeZone(timeZone) };
+    return getDateFormat(options).format(new Date(value));
   }
 
   function formatDateTime(timestamp, timeZone = undefined) {

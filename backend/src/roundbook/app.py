@@ -4,6 +4,7 @@ from importlib.metadata import version
 from pathlib import Path
 
 from apiflask import APIFlask
+from flask import Response
 from flask_migrate import Migrate
 
 from roundbook.config import Settings, load_settings
@@ -22,6 +23,12 @@ MAX_JSON_BODY_BYTES = 8 * 1024 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parent / "database" / "migrations"
 # Threads that serve HTTP requests in one API process; each may hold a database connection.
 REQUEST_THREAD_COUNT = 10
+
+
+def prevent_caching(response: Response) -> Response:
+    """Keep responses out of the HTTP cache of iOS, which stores them on disk by default."""
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response
 
 
 def create_app(settings: Settings | None = None) -> APIFlask:
@@ -60,6 +67,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
     app.after_request(add_renewed_token)
+    app.after_request(prevent_caching)
     register_error_handlers(app)
     configure_openapi(app)
     return app

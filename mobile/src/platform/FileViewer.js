@@ -1,8 +1,9 @@
 import { shareAsync } from "expo-sharing";
-import { Modal, PlatformColor, View } from "react-native";
+import { PlatformColor, View } from "react-native";
 import { WebView } from "react-native-webview";
 import { create } from "zustand";
 
+import { AppModal } from "../components/common/AppModal";
 import { i18n } from "../i18n";
 import { SystemToolbar } from "./SystemToolbar";
 
@@ -22,7 +23,7 @@ export function FileViewer() {
   if (!file) return null;
 
   return (
-    <Modal
+    <AppModal
       allowSwipeDismissal
       animationType="slide"
       presentationStyle="pageSheet"
@@ -41,6 +42,6 @@ export function FileViewer() {
           javaScriptEnabled={false}
         />
       </View>
-    </Modal>
+    </AppModal>
   );
 }

@@ -2,9 +2,10 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import { format } from "date-fns/format";
 import { parse } from "date-fns/parse";
 import { useEffect, useEffectEvent, useState } from "react";
-import { Modal, Platform, PlatformColor, Pressable, StyleSheet, View } from "react-native";
+import { Platform, PlatformColor, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { AppModal } from "../components/common/AppModal";
 import { i18n } from "../i18n";
 import { SystemToolbar } from "./SystemToolbar";
 
@@ -45,9 +46,12 @@ function IosDatePicker({ mode, value, onConfirm, onCancel }) {
   const backgroundColor = PlatformColor("secondarySystemGroupedBackground");
 
   return (
-    <Modal transparent animationType="fade" onRequestClose={onCancel}>
+    <AppModal transparent animationType="fade" onRequestClose={onCancel}>
       <Pressable accessible={false} style={styles.backdrop} onPress={onCancel} />
-      <View style={[styles.sheet, { backgroundColor, paddingBottom: insets.bottom }]}>
+      <View
+        onAccessibilityEscape={onCancel}
+        style={[styles.sheet, { backgroundColor, paddingBottom: insets.bottom }]}
+      >
         <SystemToolbar
           startAction={{ label: i18n.t("platform.cancel"), onPress: onCancel }}
           endAction={{
@@ -55,22 +59,26 @@ function IosDatePicker({ mode, value, onConfirm, onCancel }) {
             onPress: () => onConfirm(formatValue(date, mode)),
           }}
         />
-        <DateTimePicker
-          testID="date-picker"
-          mode={mode}
-          display={mode === "date" ? "inline" : "spinner"}
-          locale={i18n.language}
-          value={date}
-          onValueChange={(event, pickedDate) => setDate(pickedDate)}
-        />
+        {/* The calendar is taller than a phone in landscape. */}
+        <ScrollView bounces={false}>
+          <DateTimePicker
+            testID="date-picker"
+            mode={mode}
+            display={mode === "date" ? "inline" : "spinner"}
+            locale={i18n.language}
+            value={date}
+            onValueChange={(event, pickedDate) => setDate(pickedDate)}
+          />
+        </ScrollView>
       </View>
-    </Modal>
+    </AppModal>
   );
 }
 
 const styles = StyleSheet.create({
   backdrop: { position: "absolute", inset: 0, backgroundColor: "rgba(0, 0, 0, 0.4)" },
   sheet: {
+    maxHeight: "100%",
     marginTop: "auto",
     alignItems: "center",
     borderTopLeftRadius: 30,

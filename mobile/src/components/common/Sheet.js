@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,8 +7,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDirection } from "../../hooks/useDirection";
 import { useIsTablet } from "../../hooks/useIsTablet";
 import { createUseStyles, useTheme } from "../../styles";
+import { AppModal } from "./AppModal";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
+import { SideInsets } from "./SideInsets";
 import { Text } from "./Text";
 import { ModalToast } from "./Toast";
 
@@ -35,19 +37,17 @@ export function Sheet({ isVisible, title, onClose, layout = "scroll", toolbar, f
   if (!isVisible) return null;
 
   return (
-    <Modal
+    <AppModal
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
       aria-label={title}
       animationType={isMotionReduced ? "none" : "fade"}
-      supportedOrientations={["portrait", "landscape"]}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View
+        <SideInsets
           dir={direction}
+          onAccessibilityEscape={onClose}
           style={[
             styles.frame,
             isTablet && styles.tabletFrame,
@@ -82,9 +82,9 @@ export function Sheet({ isVisible, title, onClose, layout = "scroll", toolbar, f
             )}
           </SheetPanel>
           <ModalToast />
-        </View>
+        </SideInsets>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
 
@@ -106,7 +106,7 @@ const useStyles = createUseStyles(({ colors, radii, shadows, sizes, spacing }) =
     backgroundColor: colors.divider,
   },
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  frame: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  frame: { justifyContent: "flex-end", pointerEvents: "box-none" },
   tabletFrame: { justifyContent: "center", paddingBottom: spacing.xl },
   sheet: {
     flexShrink: 1,

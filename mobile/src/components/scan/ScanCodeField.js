@@ -1,9 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal } from "react-native";
 
+import { useTheme } from "../../styles";
 import { playHaptic } from "../../utils/haptics";
 import { IconButton } from "../common";
+import { AppModal } from "../common/AppModal";
+import { SideInsets } from "../common/SideInsets";
 import { TextField } from "../forms";
 import { CodeScanner } from "./CodeScanner";
 import { useNfcReader } from "./useNfcReader";
@@ -13,6 +15,7 @@ const VERBATIM_INPUT_PROPS = { autoCapitalize: "none", autoCorrect: false };
 /** A TextField that the camera can fill. */
 export function ScanCodeField(fieldProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const [isScanning, setIsScanning] = useState(false);
   const closeScanner = () => setIsScanning(false);
 
@@ -33,20 +36,17 @@ export function ScanCodeField(fieldProps) {
     <>
       <TextField {...VERBATIM_INPUT_PROPS} {...fieldProps} trailing={scanButton} />
       {isScanning && (
-        <Modal
-          statusBarTranslucent
-          navigationBarTranslucent
-          supportedOrientations={["portrait", "landscape"]}
-          onRequestClose={closeScanner}
-        >
-          <CodeScanner
-            isCameraOnly
-            title={fieldProps.label}
-            hint={t("scan.hint")}
-            onRead={fillField}
-            onBack={closeScanner}
-          />
-        </Modal>
+        <AppModal onRequestClose={closeScanner}>
+          <SideInsets style={{ backgroundColor: colors.cameraBackground }}>
+            <CodeScanner
+              isCameraOnly
+              title={fieldProps.label}
+              hint={t("scan.hint")}
+              onRead={fillField}
+              onBack={closeScanner}
+            />
+          </SideInsets>
+        </AppModal>
       )}
     </>
   );

@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
 import { View } from "react-native";
 
 import { createUseStyles } from "../../styles";
 import { Column, Divider } from "./Layout";
 import { SectionHeader } from "./SectionHeader";
+import { VirtualList } from "./VirtualList";
 
 const getItemId = (item) => item.id;
 // Rows that sync in above the first one must appear, not push the scroll position down.
@@ -67,7 +67,7 @@ export function CardList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={entries}
       renderItem={renderEntry}
       keyExtractor={(entry) => entry.key}

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import sortBy from "lodash/sortBy";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Avatar, Icon, Text, Touchable } from "../../../components/common";
+import { VirtualList } from "../../../components/common/VirtualList";
 import { RoundProgressBar } from "../../../components/rounds/RoundProgressBar";
 import { ROUND_STATUS_LOOKS } from "../../../components/rounds/RoundStatusChip";
 import { useRoundText } from "../../../components/rounds/useRoundText";
@@ -65,7 +65,7 @@ export function WeekGrid({ dates, rounds, today }) {
           </View>
         ))}
       </View>
-      <FlashList
+      <VirtualList
         data={rows}
         renderItem={renderRow}
         keyExtractor={(row) => row.technicianId ?? "unassigned"}

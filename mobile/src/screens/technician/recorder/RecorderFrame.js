@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useKeepAwake } from "expo-keep-awake";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -37,6 +38,8 @@ export function RecorderFrame({
   const [recordedFile, setRecordedFile] = useState(null);
   const [recordingError, setRecordingError] = useState(null);
   const isLeavingRef = useRef(false);
+  // The screen lock would interrupt a recording.
+  useKeepAwake("recorder", { suppressDeactivateWarnings: true });
   useDiscardGuard(isRecording || recordedFile !== null, isLeavingRef, () => {
     isLeavingRef.current = true;
   });

@@ -45,3 +45,12 @@ test("a language with the current direction needs no reload", async () => {
 
   expect(reloadAppAsync).not.toHaveBeenCalled();
 });
+
+test("a device language with the other direction reloads once at start-up", async () => {
+  getLocales.mockReturnValue([{ languageCode: "ar" }]);
+
+  await restoreLanguage();
+  await restoreLanguage();
+
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});

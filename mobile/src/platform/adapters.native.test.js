@@ -147,3 +147,10 @@ if (Platform.OS === "android") {
     expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
   });
 }
+
+test("a shared file's name has no brackets, which Android refuses in a URI", async () => {
+  await share.shareFile(createStoredPdf("Manual [v2].pdf"));
+
+  const [sharedUri] = shareAsync.mock.calls[0];
+  expect(decodeURIComponent(sharedUri)).toMatch(/\/shared\/Manual -v2-\.pdf$/);
+});

@@ -48,15 +48,17 @@ export const files = {
 
   /**
    * Resolves with any HTTP status, and rejects only on a network error or an abort.
-   * onProgress receives { bytesSent, totalBytes }.
+   * onProgress receives { bytesSent, totalBytes }. On iOS, the default sessionType, "background",
+   * waits for a lost connection to return, whereas "foreground" rejects.
    */
-  async upload({ url, headers, path, fields, mimeType, onProgress, signal }) {
+  async upload({ url, headers, path, fields, mimeType, sessionType, onProgress, signal }) {
     const { status, body } = await getFile(path).upload(url, {
       uploadType: UploadType.MULTIPART,
       fieldName: "file",
       parameters: fields,
       headers,
       mimeType,
+      sessionType: sessionType ?? "background",
       onProgress,
       signal,
     });

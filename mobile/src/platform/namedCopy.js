@@ -1,6 +1,7 @@
 import { File, Paths } from "expo-file-system";
 
-const RESERVED_CHARACTERS_PATTERN = /[\\/:*?"<>|#%]|^\.+/g;
+// expo-file-system leaves [, ] and ^ unescaped in a URI, which Android then refuses to parse.
+const RESERVED_CHARACTERS_PATTERN = /[\\/:*?"<>|#%[\]^]|^\.+/g;
 
 /** Copies a file into the cache as fileName, because other apps show the name on disk. */
 export async function createNamedCopy({ uri, fileName }) {

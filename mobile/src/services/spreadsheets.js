@@ -29,6 +29,7 @@ export async function uploadSpreadsheet(api, files, { kind, path, isDryRun, fiel
       path,
       fields,
       mimeType: "application/octet-stream",
+      sessionType: "foreground",
     })
     .catch((error) => Promise.reject(createNetworkError(error)));
   const data = attempt(JSON.parse, body);

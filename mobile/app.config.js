@@ -5,8 +5,10 @@ const BRAND_COLOR = "#7C3AED";
 const API_URL = process.env.API_URL;
 const PASSKEY_DOMAIN = process.env.PASSKEY_DOMAIN;
 
-if (process.env.EAS_BUILD_PROFILE === "production" && !API_URL?.startsWith("https://")) {
-  throw new Error(`A production build needs an https API_URL, got: ${API_URL}`);
+// Only a debug build allows cleartext HTTP.
+const isReleaseBuild = ["preview", "production"].includes(process.env.EAS_BUILD_PROFILE);
+if (isReleaseBuild && !API_URL?.startsWith("https://")) {
+  throw new Error(`A release build needs an https API_URL, got: ${API_URL}`);
 }
 
 // locales/ar.json translates these.

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createContext, useContext, useMemo, useState } from "react";
-import { useColorScheme } from "react-native";
+import { createContext, useContext, useEffect, useMemo, useState } from "react";
+import { Appearance, useColorScheme } from "react-native";
 
 import { themes } from "../styles/themes";
 
@@ -19,6 +19,11 @@ export function ThemeProvider({ initialPreference = "system", children }) {
   const systemScheme = useColorScheme();
   const [themePreference, setPreferenceState] = useState(initialPreference);
   const scheme = themePreference === "system" ? systemScheme : themePreference;
+
+  // Keyboards, date pickers and share sheets follow the native scheme, which a browser cannot set.
+  useEffect(() => {
+    Appearance.setColorScheme?.(themePreference === "system" ? "unspecified" : themePreference);
+  }, [themePreference]);
 
   const preferenceValue = useMemo(
     () => ({

@@ -6,6 +6,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ConfirmProvider, ToastHost } from "../components/common";
+import { SideInsets } from "../components/common/SideInsets";
 import { useDirection } from "../hooks/useDirection";
 import { i18n } from "../i18n";
 import { createUseStyles, useTheme } from "../styles";
@@ -19,7 +20,9 @@ function RootView({ children }) {
   return (
     <View dir={direction} style={styles.root}>
       <StatusBar style={isDark ? "light" : "dark"} />
-      <ConfirmProvider>{children}</ConfirmProvider>
+      <SideInsets>
+        <ConfirmProvider>{children}</ConfirmProvider>
+      </SideInsets>
       <ToastHost />
     </View>
   );

@@ -59,10 +59,13 @@ export const UNIT_FILTERS = {
 
 /** Orders units by system, and in walk order within a system. */
 export function compareUnits(first, second) {
+  // Most pairs share a system, and Hermes builds a native collator for each localeCompare.
+  if (first.equipment.system_id === second.equipment.system_id) {
+    return compareByWalkOrder(first.equipment, second.equipment);
+  }
   return (
     first.systemName.localeCompare(second.systemName) ||
-    first.equipment.system_id.localeCompare(second.equipment.system_id) ||
-    compareByWalkOrder(first.equipment, second.equipment)
+    first.equipment.system_id.localeCompare(second.equipment.system_id)
   );
 }
 

@@ -58,7 +58,12 @@ export function RootNavigator() {
       onReady={SplashScreen.hide}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? "none" : "default",
+          // From iOS 26, a drag anywhere would go back, also on a map.
+          fullScreenGestureEnabled: false,
+        }}
       >
         {status === "signedIn" && (
           <Stack.Group>

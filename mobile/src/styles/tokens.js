@@ -19,6 +19,7 @@ export const sizes = {
   formMaxWidth: 640,
   contentMaxWidth: 860,
   tabletMinWidth: 768,
+  tabletMinHeight: 500,
 };
 
 export const iconSizes = { small: 15, medium: 21, large: 26, huge: 52 };

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useSessionController } from "../../context/StoreContext";
+import { useAndroidBack } from "../../hooks/useAndroidBack";
 import { useCountdown } from "../../hooks/useCountdown";
 import { signInWithCode } from "../../actions/session";
 import { getErrorMessage } from "../../utils/errorMessages";
@@ -18,6 +19,7 @@ export function CodeStep({ email, resendTimeMs, codeRequest, onBack }) {
   const [code, setCode] = useState("");
   const [codeError, setCodeError] = useState(null);
   const remainingSeconds = useCountdown(resendTimeMs);
+  useAndroidBack(onBack);
   const signIn = useMutation({
     mutationFn: (typedCode) => signInWithCode(sessionController, email, typedCode),
     onError(error) {

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { DetailPaneContext } from "../../context/DetailPaneContext";
+import { useAndroidBack } from "../../hooks/useAndroidBack";
 import { createUseStyles } from "../../styles";
 import { IconButton } from "./IconButton";
 import { Row } from "./Layout";
@@ -27,6 +28,7 @@ export function ScreenHeader({ title, subtitle, action, hasSyncBadge = true, onB
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
+  useAndroidBack(onBack);
   // The list beside the pane shows the badge.
   const isBadgeVisible = !useContext(DetailPaneContext) && hasSyncBadge;
   const isLarge = useIsRootScreen() && !onBack;

@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 import { Input } from "../common";
 import { Field } from "./Field";
 
@@ -16,12 +18,18 @@ export function TextField({ label, detail, hint, error, tone, value, onChange, .
   );
 }
 
-/** The value stays a string, so that no digit is lost. Decimal keypads have no minus key. */
+// Decimal keypads have no minus key, and Android shows letters for "numbers-and-punctuation".
+export const SIGNED_KEYBOARD_TYPE = Platform.select({
+  android: "numeric",
+  default: "numbers-and-punctuation",
+});
+
+/** The value stays a string, so that no digit is lost. */
 export function NumberField({ isInteger, isSigned, ...fieldProps }) {
   const unsignedKeyboardType = isInteger ? "number-pad" : "decimal-pad";
   return (
     <TextField
-      keyboardType={isSigned ? "numbers-and-punctuation" : unsignedKeyboardType}
+      keyboardType={isSigned ? SIGNED_KEYBOARD_TYPE : unsignedKeyboardType}
       autoCorrect={false}
       {...fieldProps}
     />

@@ -17,6 +17,6 @@ export { OptionSheet } from "./OptionSheet";
 export { PickerField } from "./PickerField";
 export { MultiSelectField, SelectField } from "./SelectField";
 export { SwitchField } from "./SwitchField";
-export { NumberField, TextField } from "./TextField";
+export { NumberField, SIGNED_KEYBOARD_TYPE, TextField } from "./TextField";
 export { useDiscardConfirmation } from "./useDiscardConfirmation";
 export { useDiscardGuard } from "./useDiscardGuard";

@@ -32,9 +32,11 @@ export function BarcodeCamera({ isPaused, isTorchOn, onRead, onError }) {
   });
   useEffect(() => repeatFilter.restartDelay(), [isPaused]);
 
-  const reportBarcode = useCallback(({ data, type }) => {
-    if (repeatFilter.acceptCode(data)) {
-      onReadRef.current({ code: data, source: "camera", barcodeType: type });
+  const reportBarcode = useCallback(({ data, raw, type }) => {
+    // On Android, data is a shortened form for display, and raw is what iOS reports as data.
+    const code = raw ?? data;
+    if (code && repeatFilter.acceptCode(code)) {
+      onReadRef.current({ code, source: "camera", barcodeType: type });
     }
   }, []);
 

@@ -53,7 +53,9 @@ export function Viewfinder({ title, hint, camera, controls, panel, hasSyncBadge,
       </View>
       {panel ? (
         <SheetPanel style={[styles.panel, { paddingBottom }]}>
-          <ScrollView style={styles.panelContent}>{panel}</ScrollView>
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.panelContent}>
+            {panel}
+          </ScrollView>
         </SheetPanel>
       ) : (
         <Row gap="md" style={[styles.controls, { paddingBottom: paddingBottom + spacing.md }]}>

@@ -4,7 +4,12 @@ import { useTranslation } from "react-i18next";
 
 import { recordValue } from "../../../actions/answers";
 import { Input } from "../../../components/common";
-import { ChoiceField, Field, useDiscardConfirmation } from "../../../components/forms";
+import {
+  ChoiceField,
+  Field,
+  SIGNED_KEYBOARD_TYPE,
+  useDiscardConfirmation,
+} from "../../../components/forms";
 import { getExpectedValue } from "../../../domain/checklists";
 import { parseReading } from "../../../domain/numberInput";
 import { useAction } from "../../../hooks/useAction";
@@ -68,8 +73,7 @@ function ReadingInput({ item, value, isFailed, onSave }) {
         accessibilityLabel={item.label}
         suffix={item.unit}
         tone={isRefused ? "error" : savedTone}
-        // The decimal keypad of iOS has no minus key.
-        keyboardType={(item.min ?? -1) < 0 ? "numbers-and-punctuation" : "decimal-pad"}
+        keyboardType={(item.min ?? -1) < 0 ? SIGNED_KEYBOARD_TYPE : "decimal-pad"}
         enterKeyHint="done"
         autoCorrect={false}
         {...draftProps}

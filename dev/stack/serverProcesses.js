@@ -16,7 +16,7 @@ export function migrateDatabase(environment) {
 export function startApi(environment, { port, processCount, shouldReload }) {
   const commandLine = [
     ...["uvicorn", "roundbook.asgi:app", "--port", String(port), "--log-level", "warning"],
-    ...["--timeout-graceful-shutdown", "2"],
+    ...["--timeout-graceful-shutdown", "2", "--ws-per-message-deflate", "false"],
     ...(shouldReload ? ["--reload", "--reload-dir", "src"] : ["--workers", String(processCount)]),
   ];
   return startProcess(buildProcessOptions("api", commandLine, environment));

@@ -6,10 +6,10 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import Select, delete, select, update
+from sqlalchemy import Result, any_, bindparam, delete, select, update
 
 from roundbook.config import get_settings
-from roundbook.database.base import db, is_in_ids
+from roundbook.database.base import ROW_IDS, db
 from roundbook.database.models import AuthSession, User
 from roundbook.domain.enums import Role
 from roundbook.errors.base import UnauthenticatedError
@@ -19,6 +19,15 @@ from roundbook.sync.publisher import request_socket_revalidation
 TOKEN_ALGORITHM = "HS256"
 TOKEN_LIFETIME = timedelta(days=30)
 RENEWAL_INTERVAL = timedelta(days=1)
+SELECT_LIVE_SESSIONS = (
+    select(AuthSession.id, AuthSession.email, User)
+    .outerjoin(User, User.email == AuthSession.email)
+    .where(
+        AuthSession.id == any_(ROW_IDS),
+        AuthSession.expires_at > bindparam("now"),
+        User.active.is_not(False),
+    )
+)
 
 
 @dataclass(frozen=True)
@@ -48,12 +57,9 @@ def create_session(email: str) -> str:
     return _encode_token(session.id, session.expires_at)
 
 
-def _select_live_sessions() -> Select[UUID, str, User]:
-    return (
-        select(AuthSession.id, AuthSession.email, User)
-        .outerjoin(User, User.email == AuthSession.email)
-        .where(AuthSession.expires_at > get_current_time(), User.active.is_not(False))
-    )
+def _read_live_sessions(session_ids: Collection[UUID]) -> Result[UUID, str, User]:
+    parameters = {"row_ids": session_ids, "now": get_current_time()}
+    return db.session.execute(SELECT_LIVE_SESSIONS, parameters)
 
 
 def authenticate_token(token: str) -> Identity:
@@ -64,8 +70,7 @@ def authenticate_token(token: str) -> Identity:
         )
     except (jwt.InvalidTokenError, UnicodeError):
         raise UnauthenticatedError() from None
-    statement = _select_live_sessions().where(AuthSession.id == UUID(claims["jti"]))
-    row = db.session.execute(statement).first()
+    row = _read_live_sessions([UUID(claims["jti"])]).first()
     if row is None:
         raise UnauthenticatedError()
     session_id, email, user = row
@@ -94,5 +99,5 @@ def revoke_session(session_id: UUID) -> None:
 
 def get_session_roles(session_ids: Collection[UUID]) -> dict[UUID, Role]:
     """Return the current role of each of `session_ids` that is still a live member's session."""
-    rows = db.session.execute(_select_live_sessions().where(is_in_ids(AuthSession.id, session_ids)))
+    rows = _read_live_sessions(session_ids)
     return {session_id: user.role for session_id, _, user in rows if user}

@@ -11,6 +11,7 @@ from uuid import UUID
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import (
     BigInteger,
+    BindParameter,
     ColumnDefault,
     ColumnElement,
     DateTime,
@@ -25,6 +26,7 @@ from sqlalchemy import (
     Text,
     Uuid,
     any_,
+    bindparam,
     literal,
     literal_column,
     select,
@@ -131,6 +133,11 @@ class _UuidArrayLiteral(UserDefinedType[list[UUID]]):
 
     def bind_processor(self, dialect: Dialect) -> Callable[[Any], str]:
         return lambda ids: "{" + ",".join([row_id.hex for row_id in ids]) + "}"
+
+
+# For statements that are built once, because building one costs more than running it.
+ORG_ID: BindParameter[UUID] = bindparam("org_id", type_=Uuid)
+ROW_IDS: BindParameter[list[UUID]] = bindparam("row_ids", type_=_UuidArrayLiteral())
 
 
 def is_in_ids(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:

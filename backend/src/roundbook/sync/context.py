@@ -4,13 +4,13 @@ from collections import defaultdict
 from collections.abc import Callable, Collection, Iterable, Iterator
 from contextlib import contextmanager
 from datetime import UTC, datetime
-from functools import partial
+from functools import cache, partial
 from typing import Any, TypeVar, cast
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, select, text
+from sqlalchemy import ColumnElement, Select, any_, select, text
 
-from roundbook.database.base import SyncedRow, db, is_in_ids
+from roundbook.database.base import ORG_ID, ROW_IDS, SyncedRow, db
 from roundbook.database.models import Organisation, SyncCounter, Tombstone, User
 from roundbook.domain.enums import Role
 from roundbook.errors.base import ForbiddenError, NotFoundError, UnauthenticatedError
@@ -28,6 +28,11 @@ MAX_PUBLISHED_CHANGE_COUNT = 1000
 
 def get_current_time() -> datetime:
     return normalize_timestamp(datetime.now(UTC))
+
+
+@cache
+def _select_rows(model: type[SyncedRow]) -> Select[SyncedRow]:
+    return select(model).where(model.org_id == ORG_ID, model.id == any_(ROW_IDS))
 
 
 class WriteContext:
@@ -75,11 +80,9 @@ class WriteContext:
         missing_ids = {row_id for row_id in row_ids if (model, row_id.int) not in self._rows}
         if not missing_ids:
             return
-        statement = select(model).where(
-            model.org_id == self.org_id, is_in_ids(model.id, missing_ids)
-        )
+        parameters = {"org_id": self.org_id, "row_ids": missing_ids}
         with db.session.no_autoflush:
-            rows = {row.id: row for row in db.session.scalars(statement)}
+            rows = {row.id: row for row in db.session.scalars(_select_rows(model), parameters)}
         self._rows.update({(model, row_id.int): rows.get(row_id) for row_id in missing_ids})
 
     def find(self, model: type[RowT], row_id: UUID) -> RowT | None:
@@ -152,8 +155,8 @@ class WriteContext:
             self.unit_of_work.new_rows.clear()
             db.session.expunge_all()
             self._rows.clear()
-            for cache in self.caches.values():
-                cache.clear()
+            for values in self.caches.values():
+                values.clear()
             del self.callbacks[callback_count:]
             raise
 

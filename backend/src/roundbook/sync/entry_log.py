@@ -5,15 +5,19 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import any_, select
 
-from roundbook.database.base import JsonObject, db, is_in_ids
+from roundbook.database.base import ORG_ID, ROW_IDS, JsonObject, db
 from roundbook.database.bulk_insert import insert_rows
 from roundbook.database.models import EntryRecord, PushRecord
 from roundbook.domain.enums import EntryStatus
 from roundbook.errors.base import ApiError
 from roundbook.errors.sync import EntryIdTakenError
 from roundbook.sync.context import WriteContext
+
+SELECT_RECORDS = select(EntryRecord).where(
+    EntryRecord.org_id == ORG_ID, EntryRecord.id == any_(ROW_IDS)
+)
 
 
 @dataclass(slots=True)
@@ -40,11 +44,8 @@ class EntryLog:
 
     def _load_results(self, entry_ids: list[UUID]) -> None:
         """Load the results of repeated entries, and include the rows that their pushes wrote."""
-        records = db.session.scalars(
-            select(EntryRecord).where(
-                EntryRecord.org_id == self._context.org_id, is_in_ids(EntryRecord.id, entry_ids)
-            )
-        ).all()
+        parameters = {"org_id": self._context.org_id, "row_ids": entry_ids}
+        records = db.session.scalars(SELECT_RECORDS, parameters).all()
         push_ids = {record.push_id for record in records}
         pushes = {push_id: db.session.get_one(PushRecord, push_id) for push_id in push_ids}
         for record in records:

@@ -17,13 +17,13 @@ from sqlalchemy import (
     union_all,
 )
 
-from roundbook.database.base import db
+from roundbook.database.base import ORG_ID, db
 from roundbook.database.models import SyncCounter, Tombstone, User
 from roundbook.domain.enums import Role
 from roundbook.sync.changes import RowChange, read_changes, read_deletions
 from roundbook.sync.context import get_current_time
 from roundbook.sync.cursor import Cursor, decode_cursor
-from roundbook.sync.pull_scope import ORG_ID, build_feed_conditions, build_first_sync_condition
+from roundbook.sync.pull_scope import build_feed_conditions, build_first_sync_condition
 from roundbook.sync.tables import SYNCED_TABLES, Reach, SyncedTable
 from roundbook.sync.visibility import can_read_row, filter_changes
 

@@ -28,7 +28,7 @@ from sqlalchemy import (
     union,
 )
 
-from roundbook.database.base import db
+from roundbook.database.base import ORG_ID, db
 from roundbook.database.models import (
     Attachment,
     AttentionItem,
@@ -46,7 +46,6 @@ from roundbook.database.models import (
 from roundbook.domain.enums import InvoiceStatus, OrderStatus, RoundStatus, SendState
 from roundbook.sync.tables import Reach, SyncedTable
 
-ORG_ID: BindParameter[UUID] = bindparam("org_id", type_=Uuid)
 USER_ID: BindParameter[UUID] = bindparam("user_id", type_=Uuid)
 HISTORY_START: BindParameter[datetime] = bindparam("history_start", type_=DateTime(timezone=True))
 

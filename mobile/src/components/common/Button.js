@@ -1,9 +1,13 @@
 import { ActivityIndicator } from "react-native";
 
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { createUseStyles, useTheme } from "../../styles";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+
+// Two buttons share a row, and a larger word would not fit in half a phone's width.
+const MAX_LABEL_FONT_SCALE = 1.5;
 
 // Values are keys of theme.colors.
 const VARIANTS = {
@@ -34,6 +38,7 @@ export function Button({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { fill, content, border = fill } = VARIANTS[variant];
   const isCompact = size === "compact" || variant === "text";
   return (
@@ -52,11 +57,12 @@ export function Button({
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator color={colors[content]} />}
-      {!isLoading && icon && <Icon name={icon} color={content} />}
+      {!isLoading && !isLargeText && icon && <Icon name={icon} color={content} />}
       <Text
         variant={isCompact ? "label" : "rowTitle"}
         color={content}
         align="center"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -1,5 +1,6 @@
 import { ScrollView } from "react-native";
 
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { createUseStyles } from "../../styles";
 import { StatusChip } from "./StatusChip";
 import { Touchable } from "./Touchable";
@@ -36,12 +37,13 @@ export function FilterChip({
 /** Scrolls its chips horizontally, out to the edges of the padded page. */
 export function FilterChipRow({ children }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.row}
+      style={[styles.row, isLargeText && styles.largeTextRow]}
       contentContainerStyle={styles.rowContent}
     >
       {children}
@@ -52,5 +54,6 @@ export function FilterChipRow({ children }) {
 const useStyles = createUseStyles(({ sizes, spacing }) => ({
   target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: "center" },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.page, marginVertical: -spacing.sm },
+  largeTextRow: { marginVertical: 0 },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.page },
 }));

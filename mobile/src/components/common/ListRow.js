@@ -2,6 +2,7 @@ import { useContext } from "react";
 import { View } from "react-native";
 
 import { SelectedRecordContext } from "../../context/DetailPaneContext";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { createUseStyles } from "../../styles";
 import { Icon } from "./Icon";
 import { IconTile } from "./IconTile";
@@ -26,6 +27,8 @@ export function ListRow({
 }) {
   const styles = useStyles();
   const Container = onPress ? Touchable : View;
+  const isLargeText = useIsLargeText();
+  const lineCount = isLargeText ? undefined : 2;
   const isSelected = useContext(SelectedRecordContext) === recordId;
   return (
     <Container
@@ -37,20 +40,20 @@ export function ListRow({
       {isSelected && <View style={styles.highlight} />}
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.texts}>
-        <Text variant="rowTitle" numberOfLines={2}>
+        <Text variant="rowTitle" numberOfLines={lineCount}>
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" numberOfLines={2}>
+          <Text variant="caption" numberOfLines={lineCount}>
             {subtitle}
           </Text>
         )}
         {children}
+        {isLargeText && Boolean(trailing) && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
-      {trailing ? (
-        <View style={styles.trailing}>{trailing}</View>
-      ) : (
-        onPress && <Icon name="chevron-forward" color="textSecondary" />
+      {!isLargeText && Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
+      {!isLargeText && !trailing && onPress && (
+        <Icon name="chevron-forward" color="textSecondary" />
       )}
     </Container>
   );
@@ -76,5 +79,6 @@ const useStyles = createUseStyles(({ colors, radii, sizes, spacing }) => ({
     backgroundColor: colors.background,
   },
   texts: { flex: 1 },
+  stackedTrailing: { alignItems: "flex-start", paddingTop: spacing.xs },
   trailing: { maxWidth: "50%", alignItems: "flex-end" },
 }));

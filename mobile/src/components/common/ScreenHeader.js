@@ -6,6 +6,7 @@ import { View } from "react-native";
 
 import { DetailPaneContext } from "../../context/DetailPaneContext";
 import { useAndroidBack } from "../../hooks/useAndroidBack";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { createUseStyles } from "../../styles";
 import { IconButton } from "./IconButton";
 import { Row } from "./Layout";
@@ -29,13 +30,14 @@ export function ScreenHeader({ title, subtitle, action, hasSyncBadge = true, onB
   const { t } = useTranslation();
   const navigation = useNavigation();
   useAndroidBack(onBack);
+  const isLargeText = useIsLargeText();
   // The list beside the pane shows the badge.
   const isBadgeVisible = !useContext(DetailPaneContext) && hasSyncBadge;
   const isLarge = useIsRootScreen() && !onBack;
   const largeVariant = title?.length > MAX_PAGE_TITLE_LENGTH ? "title" : "pageTitle";
   const variant = isLarge ? largeVariant : "section";
   const caption = Boolean(subtitle) && (
-    <Text variant="caption" numberOfLines={1}>
+    <Text variant="caption" numberOfLines={isLargeText ? 2 : 1}>
       {subtitle}
     </Text>
   );
@@ -61,7 +63,7 @@ export function ScreenHeader({ title, subtitle, action, hasSyncBadge = true, onB
         </Text>
         {!isLarge && caption}
       </View>
-      {isBadgeVisible && <SyncBadge isCompact={!isLarge && Boolean(action)} />}
+      {isBadgeVisible && <SyncBadge isCompact={isLargeText || (!isLarge && Boolean(action))} />}
       {action && <IconButton {...action} />}
     </Row>
   );

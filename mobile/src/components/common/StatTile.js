@@ -4,6 +4,9 @@ import { createUseStyles, useTheme } from "../../styles";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+// Three tiles share a row.
+const MAX_LABEL_FONT_SCALE = 1.4;
+
 /** A count and its label. Tiles in a Row share its width. */
 export function StatTile({ value, label, tone = "brand", isSelected, onPress }) {
   const styles = useStyles();
@@ -20,7 +23,7 @@ export function StatTile({ value, label, tone = "brand", isSelected, onPress }) 
       <Text variant="heroTitle" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
-      <Text variant="chip" tone={tone}>
+      <Text variant="chip" tone={tone} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
         {label}
       </Text>
     </Container>

@@ -43,16 +43,20 @@ export function DefectRow({ defect, interventionId }) {
     t("defects.raisedOn", { date: formatDate(defect.raised_at, "medium", timeZone) }),
     status !== "open" && t(`defects.statuses.${status}`),
   );
-  const unitText =
-    equipment && joinDetails(equipment.type, getEquipmentIdentifier(equipment), defect.site_name);
+  const unitText = equipment && joinDetails(getEquipmentIdentifier(equipment), defect.site_name);
   return (
     <ListRow
       {...appearance}
-      title={defect.description}
+      title={equipment ? equipment.type : defect.description}
       subtitle={unitText}
       trailing={defect.resolved_at ? undefined : <SeverityChip severity={defect.severity} />}
       onPress={() => navigation.navigate("DefectDetail", { defectId: defect.id, interventionId })}
     >
+      {equipment && (
+        <Text variant="captionStrong" numberOfLines={3}>
+          {defect.description}
+        </Text>
+      )}
       <Text variant="caption">{statusText}</Text>
     </ListRow>
   );

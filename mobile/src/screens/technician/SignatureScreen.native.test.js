@@ -26,9 +26,7 @@ async function pressButton(name) {
 
 async function drawSignature() {
   await screen.findByLabelText("Signature pad");
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId("signature-gesture"), SIGNATURE_STROKE),
-  );
+  act(() => fireGestureHandler(getByGestureTestId("signature-gesture"), SIGNATURE_STROKE));
 }
 
 async function signAndClose() {

@@ -31,7 +31,7 @@ export function DeadlineRow({ unit, today }) {
     <EquipmentRow
       equipment={unit}
       tone={tone}
-      subtitle={joinDetails(unit.site_name, getEquipmentIdentifier(unit) ?? unit.location)}
+      subtitle={joinDetails(getEquipmentIdentifier(unit) ?? unit.location, unit.site_name)}
       trailing={
         <DueChip isShort dueDate={dueDate} today={today} tone={hasOnlyFlags ? "neutral" : tone} />
       }

@@ -7,7 +7,7 @@ from roundbook.controllers.money_history import (
     get_invoice_history_page,
     get_order_history_page,
 )
-from roundbook.domain.enums import OFFICE_ROLES, OPERATIONS_ROLES
+from roundbook.domain.enums import OFFICE_ROLES, OPERATIONS_ROLES, FileFormat
 from roundbook.routes.downloads import send_spreadsheet
 from roundbook.routes.guards import get_current_user, require_member
 from roundbook.routes.language import get_request_language
@@ -18,7 +18,6 @@ from roundbook.schemas.invoices import (
 )
 from roundbook.schemas.parts import OrderHistoryQuery
 from roundbook.schemas.sync import HistoryPageResponse
-from roundbook.spreadsheets.writer import FileFormat
 
 blueprint = APIBlueprint("money", __name__)
 

@@ -154,3 +154,11 @@ test("a shared file's name has no brackets, which Android refuses in a URI", asy
   const [sharedUri] = shareAsync.mock.calls[0];
   expect(decodeURIComponent(sharedUri)).toMatch(/\/shared\/Manual -v2-\.pdf$/);
 });
+
+test("a PDF does not follow the phone's font size", async () => {
+  printToFileAsync.mockResolvedValue({ uri: "file:///1.pdf", numberOfPages: 1 });
+
+  await print.createPdf("<p>Report</p>");
+
+  expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ textZoom: 100 }));
+});

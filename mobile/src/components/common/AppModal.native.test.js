@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { Modal, Platform, Text } from "react-native";
+import { Modal, Platform, Text, View } from "react-native";
 
 import { AppModal } from "./AppModal";
 
@@ -7,9 +7,11 @@ jest.useFakeTimers();
 
 function buildModal(name) {
   return (
-    <AppModal key={name}>
-      <Text>{name}</Text>
-    </AppModal>
+    <View>
+      <AppModal key={name}>
+        <Text>{name}</Text>
+      </AppModal>
+    </View>
   );
 }
 

@@ -113,10 +113,12 @@ test("presence clears on both sides when a socket disconnects", async () => {
 test("a reconnect joins the intervention again and refetches it", async () => {
   const { api, device } = await createSharedIntervention();
   const countRefetches = () => api.countRequests(`/interventions/${INTERVENTION_ID}`);
-  await waitUntil(() => countRefetches() === 2);
+  // A device that joined before its socket connected has refetched twice.
+  await waitUntil(() => countRefetches() >= 2);
+  const refetchCount = countRefetches();
 
   device.syncEngine.handleNetworkChange();
-  await waitUntil(() => countRefetches() === 3 && getMembers(device)?.length === 2);
+  await waitUntil(() => countRefetches() > refetchCount && getMembers(device)?.length === 2);
 
   expect(getMembers(device).map(({ user_id }) => user_id)).toContain(device.store.userId);
 });

@@ -1,4 +1,4 @@
-import { addMonthsToDate, getDeadlineBucket } from "./dates";
+import { addMonthsToDate } from "./dates";
 import { deriveEquipmentDeadlineId } from "./derivedIds";
 import { listScanCodes } from "./scanCodes";
 
@@ -21,26 +21,6 @@ const ICON_RULES = [
 export function getEquipmentIconName(type) {
   const rule = ICON_RULES.find(([, pattern]) => pattern.test(type));
   return rule ? rule[0] : DEFAULT_ICON_NAME;
-}
-
-/**
- * Returns the most pressing fact about `equipment`. A failed inspection raises a defect, so a
- * failed unit is `defective` until that defect is resolved.
- * @returns {"retired" | "defective" | "overdue" | "not_reached" | "due_soon" | "later"}
- */
-export function getEquipmentState(equipment, { today, hasOpenDefect }) {
-  if (equipment.retired_on) {
-    return "retired";
-  }
-  if (hasOpenDefect) {
-    return "defective";
-  }
-  const bucket = getDeadlineBucket(equipment.next_due, today);
-  return bucket !== "overdue" && wasNotReached(equipment) ? "not_reached" : bucket;
-}
-
-export function wasNotReached(equipment) {
-  return equipment.last_outcome === "not_accessible" || equipment.last_outcome === "not_found";
 }
 
 /** Returns the text that tells a unit from others of its type: a code, else the serial. */

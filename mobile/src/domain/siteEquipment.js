@@ -4,10 +4,11 @@ import mapValues from "lodash/mapValues";
 import { getDeadlineBucket } from "./dates";
 import { compareByWalkOrder } from "./equipment";
 import { foldSearchText } from "./searchText";
+import { getEarliestDue } from "./unitStates";
 
 const isInService = (unit) => !unit.retired_on;
 const isInBucket = (bucket) => (unit, today) =>
-  isInService(unit) && getDeadlineBucket(unit.next_due, today) === bucket;
+  isInService(unit) && getDeadlineBucket(getEarliestDue(unit), today) === bucket;
 
 const FILTERS = {
   in_service: isInService,

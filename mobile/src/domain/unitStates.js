@@ -1,5 +1,5 @@
+import { isUnreachedOutcome } from "./checklists";
 import { getDeadlineBucket } from "./dates";
-import { wasNotReached } from "./equipment";
 
 /** The groups of the Deadlines screen, most urgent first. A unit is in the first that applies. */
 export const DEADLINE_GROUPS = ["overdue", "flagged", "due_soon", "later"];
@@ -19,10 +19,19 @@ export function listUnitStates(equipment, today) {
   const states = [
     bucket === "overdue" && "overdue",
     equipment.has_open_defect && "defective",
-    wasNotReached(equipment) && "not_reached",
+    isUnreachedOutcome(equipment.last_outcome) && "not_reached",
     bucket === "due_soon" && "due_soon",
   ].filter(Boolean);
   return states.length > 0 ? states : ["later"];
+}
+
+/**
+ * Returns the one state that a row, marker or pin shows. An open defect outranks a missed date.
+ * @returns {"retired" | "defective" | "overdue" | "not_reached" | "due_soon" | "later"}
+ */
+export function getEquipmentState(equipment, today) {
+  if (equipment.retired_on) return "retired";
+  return equipment.has_open_defect ? "defective" : listUnitStates(equipment, today)[0];
 }
 
 export function isFlagState(state) {

@@ -1,17 +1,19 @@
+import { UNIT_STATE_COLUMNS, UNIT_STATE_TABLES } from "./equipment";
 import { listEquipmentByNearMatch, listRetiredEquipmentByCode } from "./equipmentCodes";
 import { useStoreQuery } from "./storeQuery";
 
 const MAX_SUGGESTION_COUNT = 3;
 
-async function addSiteNames(store, units) {
-  const sites = await store.getRows(
-    "sites",
-    units.map((unit) => unit.site_id),
+/** Returns the first of `units`, each with its `site_name` and what decides its state. */
+function readSuggestions(store, units) {
+  const equipmentIds = units.slice(0, MAX_SUGGESTION_COUNT).map(({ id }) => id);
+  return store.queryRows(
+    `SELECT e.data, s.name AS site_name, ${UNIT_STATE_COLUMNS}
+     FROM json_each(?) AS ids
+     CROSS JOIN equipment AS e ON e.id = ids.value
+     LEFT JOIN sites AS s ON s.id = e.site_id`,
+    [JSON.stringify(equipmentIds)],
   );
-  return units.map((unit) => ({
-    ...unit,
-    site_name: sites.find((site) => site.id === unit.site_id)?.name,
-  }));
 }
 
 /** Returns what a code without an owner may refer to: `{ nearMatches, retiredUnits }`. */
@@ -19,15 +21,15 @@ export async function getCodeSuggestions(store, code) {
   const nearMatches = await listEquipmentByNearMatch(store, code);
   const retiredUnits = await listRetiredEquipmentByCode(store, code);
   return {
-    nearMatches: await addSiteNames(store, nearMatches.slice(0, MAX_SUGGESTION_COUNT)),
-    retiredUnits: await addSiteNames(store, retiredUnits.slice(0, MAX_SUGGESTION_COUNT)),
+    nearMatches: await readSuggestions(store, nearMatches),
+    retiredUnits: await readSuggestions(store, retiredUnits),
   };
 }
 
 export function useCodeSuggestions(code) {
   return useStoreQuery({
     key: ["codeSuggestions", code],
-    tables: ["equipment", "sites"],
+    tables: [...UNIT_STATE_TABLES, "sites"],
     read: (store) => getCodeSuggestions(store, code),
   });
 }

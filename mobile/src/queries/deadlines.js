@@ -8,11 +8,10 @@ import { buildSearchCondition } from "../database/search";
 import { addMonthsToDate } from "../domain/dates";
 import { getLastCoveredDueDate } from "../domain/stops";
 import { DEADLINE_GROUPS, getEarliestDue } from "../domain/unitStates";
-import { HAS_OPEN_DEFECT_COLUMN } from "./equipment";
-import { FURTHER_DUE_COLUMN } from "./equipmentDeadlines";
+import { UNIT_STATE_COLUMNS, UNIT_STATE_TABLES } from "./equipment";
 import { usePagedStoreQuery, useStoreQuery } from "./storeQuery";
 
-const DEADLINE_TABLES = ["equipment", "equipment_deadlines", "defects", "sites"];
+const DEADLINE_TABLES = [...UNIT_STATE_TABLES, "sites"];
 const PREVIEW_UNIT_COUNT = 5;
 const FORECAST_MONTH_COUNT = 12;
 
@@ -123,7 +122,7 @@ async function listCandidateIds(store, { scope, group, limit }) {
 
 async function listGroupUnits(store, { scope, group, limit }) {
   const units = await store.queryRows(
-    `SELECT e.data, s.name AS site_name, ${HAS_OPEN_DEFECT_COLUMN}, ${FURTHER_DUE_COLUMN},
+    `SELECT e.data, s.name AS site_name, ${UNIT_STATE_COLUMNS},
        (SELECT label FROM equipment_deadlines WHERE equipment_id = e.id
         ORDER BY next_due NULLS LAST, id) AS further_label
      FROM equipment AS e LEFT JOIN sites AS s ON s.id = e.site_id

@@ -1,17 +1,20 @@
 import { buildSearchCondition } from "../database/search";
+import { FURTHER_DUE_COLUMN } from "./equipmentDeadlines";
 import { usePagedStoreQuery, useStoreQuery } from "./storeQuery";
 
 const MAX_TYPE_SUGGESTION_COUNT = 8;
 
-/** A result column for a query whose equipment table has the alias `e`. */
-export const HAS_OPEN_DEFECT_COLUMN = `EXISTS (
+/** What `listUnitStates` reads beside the row, for a query whose equipment has the alias `e`. */
+export const UNIT_STATE_COLUMNS = `${FURTHER_DUE_COLUMN}, EXISTS (
   SELECT 1 FROM defects WHERE equipment_id = e.id AND resolved_at IS NULL
 ) AS has_open_defect`;
+
+export const UNIT_STATE_TABLES = ["equipment", "equipment_deadlines", "defects"];
 
 /** Returns the equipment row with its `site`, `system`, `template` and related units, or null. */
 export function getEquipmentDetail(store, equipmentId) {
   return store.queryRow(
-    `SELECT e.data, ${HAS_OPEN_DEFECT_COLUMN},
+    `SELECT e.data, ${UNIT_STATE_COLUMNS},
        site.data AS site_data, system.data AS system_data, template.data AS template_data,
        (SELECT data FROM equipment WHERE id = e.data ->> 'replaced_by_id') AS successor_data,
        (SELECT data FROM equipment WHERE site_id = e.site_id AND retired_on IS NOT NULL
@@ -31,7 +34,7 @@ export function getEquipmentDetail(store, equipmentId) {
 export function useEquipmentDetail(equipmentId) {
   return useStoreQuery({
     key: ["equipmentDetail", equipmentId],
-    tables: ["equipment", "defects", "sites", "systems", "checklist_templates", "inspections"],
+    tables: [...UNIT_STATE_TABLES, "sites", "systems", "checklist_templates", "inspections"],
     read: (store) => getEquipmentDetail(store, equipmentId),
   });
 }
@@ -40,7 +43,7 @@ export function useEquipmentDetail(equipmentId) {
 export function searchEquipment(store, { siteId, searchText, limit }) {
   const search = buildSearchCondition("e.search_text || ' ' || s.search_text", searchText);
   return store.queryRows(
-    `SELECT e.data, s.name AS site_name, ${HAS_OPEN_DEFECT_COLUMN}
+    `SELECT e.data, s.name AS site_name, ${UNIT_STATE_COLUMNS}
      FROM sites AS s CROSS JOIN equipment AS e ON e.site_id = s.id
      WHERE ${siteId ? "s.id = ?" : "1"} AND e.retired_on IS NULL AND ${search.sql}
      ORDER BY s.name, s.id, e.system_id, e.sort_index LIMIT ?`,
@@ -51,7 +54,7 @@ export function searchEquipment(store, { siteId, searchText, limit }) {
 export function useEquipmentSearch({ siteId, searchText }) {
   return usePagedStoreQuery({
     key: ["equipmentSearch", siteId, searchText],
-    tables: ["equipment", "sites", "defects"],
+    tables: [...UNIT_STATE_TABLES, "sites"],
     read: (store, limit) => searchEquipment(store, { siteId, searchText, limit }),
   });
 }

@@ -1,4 +1,4 @@
-import { HAS_OPEN_DEFECT_COLUMN } from "./equipment";
+import { UNIT_STATE_COLUMNS, UNIT_STATE_TABLES } from "./equipment";
 import { combinePaging } from "./history";
 import { useServerHistory } from "./serverHistory";
 import { usePagedStoreQuery, useStoreQuery } from "./storeQuery";
@@ -33,7 +33,7 @@ export function useSitePlans(siteId) {
 export function usePlanDetail(planId) {
   return useStoreQuery({
     key: ["planDetail", planId ?? null],
-    tables: ["floor_plans", "sites", "equipment", "defects"],
+    tables: [...UNIT_STATE_TABLES, "floor_plans", "sites"],
     async read(store) {
       const plan = await store.getRow("floor_plans", planId);
       if (!plan) return null;
@@ -41,7 +41,7 @@ export function usePlanDetail(planId) {
         plan,
         site: await store.getRow("sites", plan.site_id),
         units: await store.queryRows(
-          `SELECT e.data, ${HAS_OPEN_DEFECT_COLUMN} FROM equipment AS e WHERE e.site_id = ?`,
+          `SELECT e.data, ${UNIT_STATE_COLUMNS} FROM equipment AS e WHERE e.site_id = ?`,
           [plan.site_id],
         ),
       };

@@ -4,7 +4,7 @@ import uniq from "lodash/uniq";
 
 import { compareAnswers, getCurrentAnswers } from "../domain/checklists";
 import { compareUnits, summarizeInspection } from "../domain/inspections";
-import { FURTHER_DUE_COLUMN } from "./equipmentDeadlines";
+import { UNIT_STATE_COLUMNS, UNIT_STATE_TABLES } from "./equipment";
 import { useStoreQuery } from "./storeQuery";
 
 const UNIT_TABLES = [
@@ -131,10 +131,10 @@ export function useChecklist(inspectionId) {
 export function useInspectableEquipment(siteId) {
   return useStoreQuery({
     key: ["inspectableEquipment", siteId],
-    tables: ["equipment", "equipment_deadlines"],
+    tables: UNIT_STATE_TABLES,
     read: (store) =>
       store.queryRows(
-        `SELECT data, ${FURTHER_DUE_COLUMN} FROM equipment AS e
+        `SELECT data, ${UNIT_STATE_COLUMNS} FROM equipment AS e
          WHERE site_id = ? AND retired_on IS NULL ORDER BY sort_index, id`,
         [siteId ?? null],
       ),

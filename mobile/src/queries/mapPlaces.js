@@ -1,33 +1,60 @@
+import groupBy from "lodash/groupBy";
+import min from "lodash/min";
+
+import { isUnreachedOutcome } from "../domain/checklists";
+import { getLastCoveredDueDate } from "../domain/stops";
+import { UNIT_STATE_COLUMNS, UNIT_STATE_TABLES } from "./equipment";
 import { listSystems, SITE_COUNT_COLUMNS } from "./sites";
 import { useStoreQuery } from "./storeQuery";
+import { getToday } from "./today";
 
-function buildStateColumns(parentColumn, siteIdColumn) {
-  return `(SELECT min(next_due) FROM equipment
-      WHERE ${parentColumn} = s.id AND retired_on IS NULL) AS next_due,
-    EXISTS (SELECT 1 FROM defects AS d CROSS JOIN equipment AS e ON e.id = d.equipment_id
-      WHERE d.site_id = s.${siteIdColumn} AND d.resolved_at IS NULL
-        AND e.${parentColumn} = s.id AND e.retired_on IS NULL) AS has_open_defect`;
+function buildNextDueColumn(parentColumn) {
+  return `(SELECT min(next_due) FROM equipment WHERE ${parentColumn} = s.id AND retired_on IS NULL)
+    AS next_due`;
 }
 
-/**
- * Lists every site in service, and each system that has a position of its own. `next_due` is the
- * earliest one of its equipment, or null without equipment.
- */
-export function listMapPlaces(store) {
+/** Lists the few units in service whose state does not follow from their routine date alone. */
+async function listFlaggedUnits(store) {
   return store.queryRows(
-    `SELECT 'site' AS kind, id, id AS site_id, name, address, lat, lng,
-       ${buildStateColumns("site_id", "id")}
-     FROM sites AS s WHERE retired_on IS NULL
-     UNION ALL
-     SELECT 'system', id, site_id, name, NULL, lat, lng, ${buildStateColumns("system_id", "site_id")}
-     FROM systems AS s WHERE retired_on IS NULL AND lat IS NOT NULL`,
+    `SELECT e.site_id, e.system_id, e.last_outcome, ${UNIT_STATE_COLUMNS} FROM equipment AS e
+     WHERE e.retired_on IS NULL AND e.id IN (
+       SELECT id FROM equipment WHERE last_outcome IN ('not_accessible', 'not_found')
+       UNION SELECT equipment_id FROM defects WHERE resolved_at IS NULL
+       UNION SELECT equipment_id FROM equipment_deadlines WHERE next_due <= ?)`,
+    [getLastCoveredDueDate(await getToday(store))],
   );
 }
 
-export function useMapPlaces({ isEnabled }) {
+function mergeStateFields(units = []) {
+  return {
+    further_due: min(units.map((unit) => unit.further_due)) ?? null,
+    has_open_defect: units.some((unit) => unit.has_open_defect),
+    last_outcome: units.map((unit) => unit.last_outcome).find(isUnreachedOutcome) ?? null,
+  };
+}
+
+/**
+ * Lists every site in service, and each system that has a position of its own. Each has the fields
+ * that `getEquipmentState` reads, merged over its equipment; `next_due` is null without equipment.
+ */
+export async function listMapPlaces(store) {
+  const places = await store.queryRows(
+    `SELECT 'site' AS kind, id, id AS site_id, name, address, lat, lng,
+       ${buildNextDueColumn("site_id")}
+     FROM sites AS s WHERE retired_on IS NULL
+     UNION ALL
+     SELECT 'system', id, site_id, name, NULL, lat, lng, ${buildNextDueColumn("system_id")}
+     FROM systems AS s WHERE retired_on IS NULL AND lat IS NOT NULL`,
+  );
+  const units = await listFlaggedUnits(store);
+  const unitsByPlaceId = { ...groupBy(units, "site_id"), ...groupBy(units, "system_id") };
+  return places.map((place) => ({ ...place, ...mergeStateFields(unitsByPlaceId[place.id]) }));
+}
+
+export function useMapPlaces({ today, isEnabled }) {
   return useStoreQuery({
-    key: ["mapPlaces"],
-    tables: ["sites", "systems", "equipment", "defects"],
+    key: ["mapPlaces", today],
+    tables: [...UNIT_STATE_TABLES, "sites", "systems"],
     read: listMapPlaces,
     enabled: isEnabled,
   });
@@ -37,7 +64,7 @@ export function useMapPlaces({ isEnabled }) {
 export function useSiteSummary(siteId, today) {
   return useStoreQuery({
     key: ["siteSummary", siteId, today],
-    tables: ["sites", "systems", "equipment", "defects"],
+    tables: [...UNIT_STATE_TABLES, "sites", "systems"],
     keepsPreviousData: true,
     async read(store) {
       const site = await store.queryRow(

@@ -1,7 +1,7 @@
 import uniqBy from "lodash/uniqBy";
 
 import { getCodeSuggestions } from "./codeSuggestions";
-import { searchEquipment } from "./equipment";
+import { searchEquipment, UNIT_STATE_TABLES } from "./equipment";
 import { listSites } from "./sites";
 import { usePagedStoreQuery } from "./storeQuery";
 
@@ -29,7 +29,7 @@ export async function searchRecords(store, { searchText, today, limit }) {
 export function useSearchResults({ searchText, today }) {
   return usePagedStoreQuery({
     key: ["search", searchText, today],
-    tables: ["sites", "equipment", "defects"],
+    tables: [...UNIT_STATE_TABLES, "sites"],
     read: (store, limit) => searchRecords(store, { searchText, today, limit }),
   });
 }

@@ -1,13 +1,15 @@
 import { buildSearchCondition } from "../database/search";
-import { HAS_OPEN_DEFECT_COLUMN } from "./equipment";
+import { UNIT_STATE_COLUMNS, UNIT_STATE_TABLES } from "./equipment";
 import { usePagedStoreQuery, useStoreQuery } from "./storeQuery";
 
-/** Result columns for a query whose sites table has the alias `s`. The one parameter is today. */
+/** Result columns for a query whose sites table has the alias `s`. Parameter 1 is today. */
 export const SITE_COUNT_COLUMNS = `
   (SELECT count(*) FROM equipment WHERE site_id = s.id AND retired_on IS NULL)
     AS equipment_count,
-  (SELECT count(*) FROM equipment WHERE site_id = s.id AND next_due < ? AND retired_on IS NULL)
-    AS overdue_count,
+  (SELECT count(*) FROM equipment AS e WHERE site_id = s.id AND retired_on IS NULL
+    AND (next_due < ?1
+      OR EXISTS (SELECT 1 FROM equipment_deadlines WHERE equipment_id = e.id AND next_due < ?1))
+  ) AS overdue_count,
   (SELECT count(DISTINCT e.id) FROM defects AS d CROSS JOIN equipment AS e
      ON e.id = d.equipment_id
    WHERE d.site_id = s.id AND d.resolved_at IS NULL AND e.retired_on IS NULL)
@@ -31,7 +33,7 @@ export function listSites(store, { searchText, today, includesRetired, limit }) 
 export function useSites({ searchText, today, includesRetired = false }) {
   return usePagedStoreQuery({
     key: ["sites", searchText, today, includesRetired],
-    tables: ["sites", "equipment", "defects"],
+    tables: [...UNIT_STATE_TABLES, "sites"],
     read: (store, limit) => listSites(store, { searchText, today, includesRetired, limit }),
   });
 }
@@ -75,7 +77,7 @@ export async function getSiteDetail(store, siteId) {
   );
   if (!site) return null;
   const equipment = await store.queryRows(
-    `SELECT e.data, e.search_text, ${HAS_OPEN_DEFECT_COLUMN} FROM equipment AS e
+    `SELECT e.data, e.search_text, ${UNIT_STATE_COLUMNS} FROM equipment AS e
      WHERE e.site_id = ?`,
     [siteId],
   );
@@ -86,10 +88,9 @@ export function useSiteDetail(siteId) {
   return useStoreQuery({
     key: ["siteDetail", siteId],
     tables: [
+      ...UNIT_STATE_TABLES,
       "sites",
       "systems",
-      "equipment",
-      "defects",
       "interventions",
       "round_stops",
       "floor_plans",

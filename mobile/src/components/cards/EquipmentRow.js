@@ -1,10 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import {
-  getEquipmentIconName,
-  getEquipmentIdentifier,
-  getEquipmentState,
-} from "../../domain/equipment";
+import { getEquipmentIconName, getEquipmentIdentifier } from "../../domain/equipment";
+import { getEarliestDue, getEquipmentState } from "../../domain/unitStates";
 import { useFormat } from "../../hooks/useFormat";
 import { useToday } from "../../queries/useToday";
 import { joinDetails } from "../../utils/formatter";
@@ -21,18 +18,18 @@ export const EQUIPMENT_STATE_TONES = {
 };
 
 /**
- * A ListRow for one unit, with its state or due date as a chip. It reads `has_open_defect` and
+ * A ListRow for one unit, with its state or due date as a chip. It reads `UNIT_STATE_COLUMNS` and
  * `site_name` from `equipment` where a query adds them. Other props override the row's.
  */
 export function EquipmentRow({ equipment, ...rowProps }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const today = useToday();
-  const state = getEquipmentState(equipment, { today, hasOpenDefect: equipment.has_open_defect });
+  const state = getEquipmentState(equipment, today);
   const tone = EQUIPMENT_STATE_TONES[state];
   const label =
     state === "due_soon" || state === "later"
-      ? formatDate(equipment.next_due, state === "later" ? "medium" : "short")
+      ? formatDate(getEarliestDue(equipment), state === "later" ? "medium" : "short")
       : t(`equipment.states.${state}`);
   return (
     <ListRow

@@ -1,8 +1,8 @@
 import keyBy from "lodash/keyBy";
 import { useMemo } from "react";
 
-import { getEquipmentState } from "../../domain/equipment";
 import { getMarkerLabel } from "../../domain/floorPlans";
+import { getEquipmentState } from "../../domain/unitStates";
 import { useToday } from "../../queries/useToday";
 import { APPEARANCES_BY_STATE, STATELESS_APPEARANCE } from "./markerShapes";
 
@@ -14,7 +14,7 @@ export function useStyledMarkers(markers, units, { showsState = true } = {}) {
     return markers.flatMap((marker) => {
       const unit = unitsById[marker.equipment_id];
       if (!unit) return [];
-      const state = getEquipmentState(unit, { today, hasOpenDefect: unit.has_open_defect });
+      const state = getEquipmentState(unit, today);
       const appearance = showsState ? APPEARANCES_BY_STATE[state] : STATELESS_APPEARANCE;
       return { ...marker, unit, label: getMarkerLabel(unit), appearance };
     });

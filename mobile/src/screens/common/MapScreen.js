@@ -45,7 +45,7 @@ export function MapScreen() {
   const { t } = useTranslation();
   const today = useToday();
   const { location } = useUserLocation();
-  const placesQuery = useMapPlaces({ isEnabled: useIsFocused() });
+  const placesQuery = useMapPlaces({ today, isEnabled: useIsFocused() });
   const places = placesQuery.data;
   const pins = useMemo(() => buildPlacePins(places ?? [], today), [places, today]);
   const [selectedId, setSelectedId] = useState(null);

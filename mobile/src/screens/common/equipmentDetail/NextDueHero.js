@@ -3,16 +3,23 @@ import { useTranslation } from "react-i18next";
 import { EQUIPMENT_STATE_TONES } from "../../../components/cards/EquipmentRow";
 import { HeroCard } from "../../../components/common";
 import { countDaysBetween } from "../../../domain/dates";
-import { getEquipmentState } from "../../../domain/equipment";
+import { getEquipmentState } from "../../../domain/unitStates";
 import { useFormat } from "../../../hooks/useFormat";
 import { useToday } from "../../../queries/useToday";
 import { joinDetails } from "../../../utils/formatter";
 
-const HERO_TONES = { ...EQUIPMENT_STATE_TONES, due_soon: "brand", failed: "warning" };
+const HERO_TONES = {
+  ...EQUIPMENT_STATE_TONES,
+  due_soon: "brand",
+  failed: "warning",
+  further_overdue: "error",
+};
 
 /** A unit whose defect was closed has still not passed a check since it failed. */
 function getHeroState(equipment, today) {
-  const state = getEquipmentState(equipment, { today, hasOpenDefect: equipment.has_open_defect });
+  const state = getEquipmentState(equipment, today);
+  // The hero shows the routine date, so it must say when another deadline is the overdue one.
+  if (state === "overdue" && equipment.next_due >= today) return "further_overdue";
   const isOnSchedule = state === "due_soon" || state === "later";
   return isOnSchedule && equipment.last_outcome === "failed" ? "failed" : state;
 }

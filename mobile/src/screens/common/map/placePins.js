@@ -1,10 +1,11 @@
 import { EQUIPMENT_STATE_TONES } from "../../../components/cards/EquipmentRow";
-import { getEquipmentIconName, getEquipmentState } from "../../../domain/equipment";
+import { getEquipmentIconName } from "../../../domain/equipment";
 import { hasCoordinates } from "../../../domain/geography";
+import { getEquipmentState } from "../../../domain/unitStates";
 
 function getPlaceTone(place, today) {
   if (!place.next_due) return "neutral";
-  const state = getEquipmentState(place, { today, hasOpenDefect: place.has_open_defect });
+  const state = getEquipmentState(place, today);
   return EQUIPMENT_STATE_TONES[state];
 }
 

@@ -47,10 +47,10 @@ function buildDefectPatches(report, defects) {
   ];
 }
 
-function buildClockPatches(report, timeEntries) {
+export function buildClockStopPatches(timeEntries, stoppedAt) {
   return timeEntries
     .filter((timeEntry) => timeEntry.stopped_at === null)
-    .map(({ id }) => buildUpdatePatch("time_entries", id, { stopped_at: report.signed_at }));
+    .map(({ id }) => buildUpdatePatch("time_entries", id, { stopped_at: stoppedAt }));
 }
 
 export async function buildClosingPatches(store, { report, content, billing }) {
@@ -64,7 +64,7 @@ export async function buildClosingPatches(store, { report, content, billing }) {
       status: "closed",
       closed_at: signedAt,
     }),
-    ...buildClockPatches(report, content.time_entries),
+    ...buildClockStopPatches(content.time_entries, signedAt),
     ...(await buildInspectionPatches(store, content.inspections, { signedAt, timeZone })),
     ...buildDefectPatches(report, content.defects),
     ...invoices.map((invoice) => buildInsertPatch("invoices", invoice)),

@@ -21,11 +21,15 @@ async function getNextSortIndex(store, systemId) {
   return (lastSortIndex ?? 0) + 1;
 }
 
-async function buildReplacementPatches(store, { replacedId, equipment, interventionId }) {
+async function buildOpenDefectPatches(store, equipmentId, values) {
   const defectIds = await store.queryValues(
     "SELECT id FROM defects WHERE equipment_id = ? AND resolved_at IS NULL",
-    [replacedId],
+    [equipmentId],
   );
+  return defectIds.map((defectId) => buildUpdatePatch("defects", defectId, values));
+}
+
+async function buildReplacementPatches(store, { replacedId, equipment, interventionId }) {
   const resolution = {
     resolved_at: store.clock.getTimestamp(),
     resolved_intervention_id: interventionId ?? null,
@@ -37,7 +41,7 @@ async function buildReplacementPatches(store, { replacedId, equipment, intervent
       retired_on: equipment.created_on,
       replaced_by_id: equipment.id,
     }),
-    ...defectIds.map((defectId) => buildUpdatePatch("defects", defectId, resolution)),
+    ...(await buildOpenDefectPatches(store, replacedId, resolution)),
   ];
 }
 
@@ -95,14 +99,18 @@ export async function updateEquipment(store, { equipment, values }) {
   await assertCodesAreFree(store, changes, equipment.id);
 
   const localValues = {};
+  const patches = [];
   if ("interval_days" in changes || "last_done" in changes) {
     localValues.next_due = calculateNextDue({ ...equipment, ...changes });
   }
   const system = await store.getRow("systems", changes.system_id);
   if (system && system.site_id !== equipment.site_id) {
     Object.assign(localValues, EMPTY_MARKER, { site_id: system.site_id });
+    patches.push(
+      ...(await buildOpenDefectPatches(store, equipment.id, { site_id: system.site_id })),
+    );
   }
-  await store.enqueueUpdate("equipment", equipment.id, changes, { localValues });
+  await store.enqueueUpdate("equipment", equipment.id, changes, { localValues, patches });
 }
 
 export async function retireEquipment(store, equipment) {

@@ -1,4 +1,4 @@
-import { createTestStore, listOutboxEntries } from "../../../dev/testing/testStore";
+import { createTestStore, listOutboxEntries, seedRows } from "../../../dev/testing/testStore";
 import { deriveEquipmentDeadlineId, deriveInspectionId } from "../domain/derivedIds";
 import { findEquipmentByCode } from "../queries/equipmentCodes";
 import { createEquipment, restoreEquipment, retireEquipment, updateEquipment } from "./equipment";
@@ -150,4 +150,15 @@ test("a retired unit is not restored while another unit has its code", async () 
   await expect(restoreEquipment(store, HOSE_REEL)).rejects.toMatchObject({
     code: "duplicate_code",
   });
+});
+
+test("an open defect follows its unit to another site", async () => {
+  const store = await createStore();
+  await seedRows(store, {
+    defects: [{ id: "drip", equipment_id: HOSE_REEL.id, site_id: "hotel" }],
+  });
+
+  await updateEquipment(store, { equipment: HOSE_REEL, values: { system_id: "depot-hoses" } });
+
+  expect(await store.getRow("defects", "drip")).toMatchObject({ site_id: "depot" });
 });

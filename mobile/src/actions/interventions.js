@@ -3,7 +3,9 @@ import { buildInspection } from "../domain/inspections";
 import { getStopCoverage } from "../domain/stops";
 import { listSiteEquipmentWithDeadlines } from "../queries/equipmentDeadlines";
 import { getCurrentChecklistVersionIds } from "../queries/inspections";
+import { listTimeEntries } from "../queries/timeEntries";
 import { buildInsertPatch, buildUpdatePatch } from "../sync/patches";
+import { buildClockStopPatches } from "./closingPatches";
 
 async function enqueueStart(store, { fields, equipmentIds, defectIds = [], patches = [] }) {
   const startedAt = store.clock.getTimestamp();
@@ -97,20 +99,32 @@ export function setInterventionBillable(store, { interventionId, isBillable }) {
   return store.enqueueUpdate("interventions", interventionId, { is_billable: isBillable });
 }
 
+/** The clocks stop, and the defects that were marked as repaired are open again. */
+async function buildAbandonedWorkPatches(store, interventionId, cancelledAt) {
+  const timeEntries = await listTimeEntries(store, interventionId);
+  const defectIds = await store.queryValues(
+    "SELECT id FROM defects WHERE resolved_intervention_id = ?",
+    [interventionId],
+  );
+  return [
+    ...buildClockStopPatches(timeEntries, cancelledAt),
+    ...defectIds.map((id) => buildUpdatePatch("defects", id, { resolved_intervention_id: null })),
+  ];
+}
+
 /** Cancelling frees the stop, whose next start derives a new intervention id. */
 export async function cancelIntervention(store, intervention) {
   const stop = await store.getRow("round_stops", intervention.round_stop_id);
-  const stopValues = stop && {
-    intervention_id: null,
-    cancellation_count: stop.cancellation_count + 1,
-  };
+  const closedAt = store.clock.getTimestamp();
+  const patches = await buildAbandonedWorkPatches(store, intervention.id, closedAt);
+  if (stop) {
+    const stopValues = { intervention_id: null, cancellation_count: stop.cancellation_count + 1 };
+    patches.push(buildUpdatePatch("round_stops", stop.id, stopValues));
+  }
   await store.enqueueUpdate(
     "interventions",
     intervention.id,
     { status: "cancelled" },
-    {
-      localValues: { closed_at: store.clock.getTimestamp() },
-      patches: stop ? [buildUpdatePatch("round_stops", stop.id, stopValues)] : [],
-    },
+    { localValues: { closed_at: closedAt }, patches },
   );
 }

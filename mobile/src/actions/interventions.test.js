@@ -8,9 +8,11 @@ import { buildRound, buildStop } from "../../../dev/testing/roundRows";
 import { createTestStore, listOutboxEntries, seedRows } from "../../../dev/testing/testStore";
 import { filterUnits, findNextUnit } from "../domain/inspections";
 import { listUnits } from "../queries/inspections";
+import { findRunningClock } from "../queries/timeEntries";
 import { answerAllFine } from "./answers";
 import { openInspection } from "./inspections";
 import { cancelIntervention, startStop } from "./interventions";
+import { startClock } from "./timeEntries";
 
 const stop = buildStop("hotel");
 const round = buildRound();
@@ -49,6 +51,27 @@ describe("starting a stop", () => {
     const freedStop = await store.getRow("round_stops", stop.id);
 
     expect(await startStop(store, { stop: freedStop, round })).not.toBe(firstId);
+  });
+});
+
+describe("cancelling", () => {
+  const cancelVisit = async () =>
+    cancelIntervention(store, await store.getRow("interventions", INTERVENTION_ID));
+
+  test("stops a running clock", async () => {
+    await startClock(store, INTERVENTION_ID);
+
+    await cancelVisit();
+
+    expect(await findRunningClock(store, INTERVENTION_ID)).toBeNull();
+  });
+
+  test("unmarks a defect that was marked as repaired", async () => {
+    await seedRows(store, { defects: [{ id: "leak", resolved_intervention_id: INTERVENTION_ID }] });
+
+    await cancelVisit();
+
+    expect(await store.getRow("defects", "leak")).toMatchObject({ resolved_intervention_id: null });
   });
 });
 

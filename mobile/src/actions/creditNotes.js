@@ -1,7 +1,7 @@
-import { getDateInTimeZone } from "../domain/dates";
 import { CodedError } from "../domain/errors";
 import { buildCredit } from "../domain/invoices";
 import { getInvoice, listCreditNotes } from "../queries/invoices";
+import { getToday } from "../queries/today";
 import { buildInvoiceStatusPatch } from "./collections";
 
 /** Cancels `work`, all or part of `getUncreditedWork`. Resolves with the credit note's id. */
@@ -11,7 +11,6 @@ export async function issueCreditNote(store, { invoiceId, work, reason }) {
   if (credit.total_minor === 0) {
     throw new CodedError("credit_note_empty", "The lines and labour_minutes of work total 0");
   }
-  const { time_zone: timeZone } = await store.getOrganisation();
   const request = {
     id: store.createId(),
     invoice_id: invoiceId,
@@ -24,7 +23,7 @@ export async function issueCreditNote(store, { invoiceId, work, reason }) {
       ...credit,
       intervention_id: invoice.intervention_id,
       number: null,
-      issue_date: getDateInTimeZone(store.clock.now(), timeZone),
+      issue_date: await getToday(store),
       created_by: store.userId,
       created_at: store.clock.getTimestamp(),
     },

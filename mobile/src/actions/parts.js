@@ -1,9 +1,9 @@
 import isEmpty from "lodash/isEmpty";
 
-import { getDateInTimeZone } from "../domain/dates";
 import { CodedError } from "../domain/errors";
 import { pickChangedValues } from "../domain/rowChanges";
 import { findPartByCode } from "../queries/parts";
+import { getToday } from "../queries/today";
 
 async function requireUniqueCode(store, partId, code) {
   const owner = await findPartByCode(store, code);
@@ -29,9 +29,7 @@ export async function updatePart(store, part, fields) {
 }
 
 export async function retirePart(store, part) {
-  const { time_zone: timeZone } = await store.getOrganisation();
-  const retiredOn = getDateInTimeZone(store.clock.now(), timeZone);
-  await store.enqueueUpdate("parts", part.id, { retired_on: retiredOn });
+  await store.enqueueUpdate("parts", part.id, { retired_on: await getToday(store) });
 }
 
 export async function restorePart(store, part) {

@@ -30,10 +30,3 @@ export function buildItem(key, draft) {
     max: isNumber ? parseReading(draft.max) : null,
   };
 }
-
-/** Returns a copy of `items` with the element at `fromIndex` moved to `toIndex`. */
-export function moveItem(items, fromIndex, toIndex) {
-  const movedItems = items.filter((_, index) => index !== fromIndex);
-  movedItems.splice(toIndex, 0, items[fromIndex]);
-  return movedItems;
-}

@@ -1,3 +1,5 @@
+import { isOfficeRole } from "./roles";
+
 export const UNFINISHED_STATUSES = ["open", "in_progress", "awaiting_signature"];
 export const MAX_NOTES_LENGTH = 20_000;
 
@@ -10,7 +12,7 @@ export function isUnfinished(intervention) {
  * `round` is the round of its stop, or null outside a round.
  */
 export function hasInterventionAccess(user, intervention, round) {
-  if (user.role !== "technician") return user.role === "admin" || user.role === "dispatcher";
+  if (user.role !== "technician") return isOfficeRole(user.role);
   return (
     intervention.creator_ids.includes(user.id) || Boolean(round?.technician_ids.includes(user.id))
   );

@@ -2,17 +2,18 @@
 const MAX_DIGIT_COUNT = 15;
 const READING_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 
-/** Rewrites Arabic-Indic and Persian digits and signs as ASCII, and drops directional marks. */
+/** Rewrites Arabic-Indic and Persian digits as ASCII. Both blocks start at a multiple of 16. */
+export function convertDigitsToAscii(text) {
+  return text.replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
+/** Rewrites digits and signs as ASCII, and drops directional marks. */
 export function normalizeDigits(text) {
-  return (
-    text
-      // Both digit blocks start at a multiple of 16.
-      .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16))
-      .replace(/\u066B/g, ".")
-      .replace(/\u2212/g, "-")
-      .replace(/[\u061C\u200E\u200F]/g, "")
-      .trim()
-  );
+  return convertDigitsToAscii(text)
+    .replace(/\u066B/g, ".")
+    .replace(/\u2212/g, "-")
+    .replace(/[\u061C\u200E\u200F]/g, "")
+    .trim();
 }
 
 /**

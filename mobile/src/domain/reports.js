@@ -19,7 +19,9 @@ export function countOutcomes(inspections) {
 
 /** Lists the ids of the photos that a report shows, without duplicates. */
 export function listReportPhotoIds(content) {
-  const answerValues = content.inspections.flatMap(({ answers }) => answers.map((a) => a.value));
+  const answerValues = content.inspections.flatMap(({ answers }) =>
+    answers.map(({ value }) => value),
+  );
   const photoIds = [
     ...answerValues.filter(Array.isArray).flat(),
     ...content.defects.flatMap((defect) => defect.photo_ids),

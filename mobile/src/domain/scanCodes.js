@@ -1,10 +1,11 @@
+import { convertDigitsToAscii } from "./numberInput";
+
 /** The equipment fields that hold a scannable code. A code is unique across all of them. */
 export const SCAN_CODE_FIELDS = ["qr_code", "barcode", "nfc_uid"];
 
 // Control characters (including the GS1 group separator), zero-width and bidirectional marks.
 const INVISIBLE_CHARACTERS =
   /[\u0000-\u001f\u007f-\u009f\u200b-\u200f\u2028-\u202e\u2066-\u2069\ufeff]/g;
-const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const SYMBOLOGY_IDENTIFIER = /^\][A-Za-z][0-9]/;
 const URL_PARTS = /^([A-Za-z][A-Za-z0-9+.-]*:\/\/[^/?#]*)(.*)$/;
 const GS1_BRACKETED_IDENTIFIER = /\(([0-9]{2,4})\)/g;
@@ -18,10 +19,8 @@ const REVERSED_ISO_15693_UID = /^[0-9A-F]{14}E0$/;
  * @param {string} rawCode text from the camera, an NFC tag, the keyboard or a spreadsheet
  */
 export function normalizeScanCode(rawCode) {
-  const text = rawCode
-    .normalize("NFKC")
+  const text = convertDigitsToAscii(rawCode.normalize("NFKC"))
     .replace(INVISIBLE_CHARACTERS, "")
-    .replace(ARABIC_INDIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
     .trim()
     .replace(SYMBOLOGY_IDENTIFIER, "");
   const urlParts = URL_PARTS.exec(text);

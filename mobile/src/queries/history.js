@@ -63,7 +63,6 @@ export async function listEquipmentHistory(store, { equipment, limit }) {
   return interventions.map((intervention) => summarizeVisit(intervention, equipment));
 }
 
-/** Pages through the store and the server together. */
 /** The paging state of a list that a store query shows and a server query fills. */
 export function combinePaging(storeQuery, serverQuery) {
   return {

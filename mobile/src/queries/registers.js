@@ -10,8 +10,6 @@ export function useRegister(request) {
     queryKey: ["register", store?.userId, request],
     queryFn: () => fetchRegister(store.api, request),
     enabled: request !== null,
-    networkMode: "always",
-    retry: false,
     gcTime: 0,
   });
 }

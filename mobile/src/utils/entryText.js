@@ -9,9 +9,9 @@ const TIMESTAMP = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}(\.\d+)?Z$/;
 const ENUM_GROUPS_BY_FIELD = {
   outcome: ["outcomes"],
   role: ["roles"],
-  status: ["interventionStatuses", "sync.values"],
-  method: ["sync.values"],
-  severity: ["sync.values"],
+  status: ["interventionStatuses", "orders.statuses"],
+  method: ["collections.methods"],
+  severity: ["defects.severities"],
 };
 
 /** Accepts entries from the outbox and from `attention_items`. */

@@ -20,7 +20,7 @@ export function NoMatchState({ onClear, ...stateProps }) {
   );
 }
 
-export function ErrorState({ error, onRetry, ...stateProps }) {
+function ErrorState({ error, onRetry, ...stateProps }) {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -35,7 +35,7 @@ export function ErrorState({ error, onRetry, ...stateProps }) {
 }
 
 /** For a record that was deleted, or has not reached this device. */
-export function NotFoundState(stateProps) {
+function NotFoundState(stateProps) {
   const { t } = useTranslation();
   return (
     <EmptyState

@@ -3,8 +3,10 @@ export { Banner } from "./Banner";
 export { Button } from "./Button";
 export { Card, RowCard } from "./Card";
 export { CardList } from "./CardList";
+export { CheckboxIcon } from "./CheckboxIcon";
 export { ConfirmProvider, useConfirm } from "./ConfirmDialog";
 export { EmptyState } from "./EmptyState";
+export { ErrorBanner } from "./ErrorBanner";
 export { FilterChip, FilterChipRow } from "./FilterChip";
 export { HeroCard } from "./HeroCard";
 export { Icon } from "./Icon";
@@ -21,13 +23,7 @@ export { SearchField } from "./SearchField";
 export { SectionHeader } from "./SectionHeader";
 export { Sheet, SheetPanel } from "./Sheet";
 export { Skeleton } from "./Skeleton";
-export {
-  ErrorState,
-  NoMatchState,
-  NotFoundState,
-  PermissionDenied,
-  QueryState,
-} from "./StateViews";
+export { NoMatchState, PermissionDenied, QueryState } from "./StateViews";
 export { StatTile } from "./StatTile";
 export { StatusChip } from "./StatusChip";
 export { Stepper } from "./Stepper";

@@ -6,9 +6,8 @@ import { addStarterChecklists } from "../../actions/starterChecklists";
 import { buildStarterTemplate, STARTER_CHECKLISTS } from "../../domain/starterChecklists";
 import { useAction } from "../../hooks/useAction";
 import { useChecklistTemplates } from "../../queries/checklistTemplates";
-import { getErrorMessage } from "../../utils/errorMessages";
 import { joinDetails } from "../../utils/formatter";
-import { Banner, Button, Icon, ListRow, RowCard, Sheet } from "../common";
+import { Banner, Button, CheckboxIcon, ErrorBanner, ListRow, RowCard, Sheet } from "../common";
 
 function StarterChecklistsSheet({ starters, onClose }) {
   const { t } = useTranslation();
@@ -35,13 +34,7 @@ function StarterChecklistsSheet({ starters, onClose }) {
           t("furtherDeadlines.interval", { count: intervalMonths }),
           ...template.default_deadlines.map(({ label }) => label),
         )}
-        trailing={
-          <Icon
-            name={isSelected ? "checkbox" : "square-outline"}
-            size="large"
-            color={isSelected ? "brandText" : "inputBorder"}
-          />
-        }
+        trailing={<CheckboxIcon isChecked={isSelected} />}
         onPress={() => setSelectedKeys((keys) => xor(keys, [key]))}
       />
     );
@@ -59,7 +52,7 @@ function StarterChecklistsSheet({ starters, onClose }) {
   );
   return (
     <Sheet isVisible title={t("starterChecklists.title")} onClose={onClose} footer={footer}>
-      {add.error && <Banner tone="error" message={getErrorMessage(add.error)} />}
+      <ErrorBanner error={add.error} />
       <Banner message={t("starterChecklists.disclaimer")} />
       <RowCard>{starters.map(renderStarter)}</RowCard>
     </Sheet>

@@ -5,7 +5,7 @@ import { isUnreachedOutcome } from "../../domain/checklists";
 import { useAction } from "../../hooks/useAction";
 import { useEquipmentDeadlines } from "../../queries/equipmentDeadlines";
 import { useToday } from "../../queries/useToday";
-import { Icon, ListRow, RowCard, SectionHeader, Text } from "../common";
+import { CheckboxIcon, ListRow, RowCard, SectionHeader, Text } from "../common";
 import { DueChip } from "./DueChip";
 
 /** Lets the technician tick the further deadlines that this visit fulfils, even before they are due. */
@@ -29,13 +29,7 @@ export function UnitDeadlinesSection({ inspection, equipment, isEditable }) {
         aria-checked={isChecked}
         title={deadline.label}
         subtitle={isChecked && t("furtherDeadlines.fulfilled")}
-        leading={
-          <Icon
-            name={isChecked ? "checkbox" : "square-outline"}
-            size="large"
-            color={isChecked ? "brandText" : "inputBorder"}
-          />
-        }
+        leading={<CheckboxIcon isChecked={isChecked} />}
         trailing={
           isEditable && deadline.next_due && <DueChip dueDate={deadline.next_due} today={today} />
         }

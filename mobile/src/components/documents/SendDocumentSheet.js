@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 import { sendDocument } from "../../actions/deliveries";
 import { usePlatform } from "../../context/PlatformContext";
 import { useAction } from "../../hooks/useAction";
-import { getErrorMessage } from "../../utils/errorMessages";
-import { Banner, Button, Sheet, showToast } from "../common";
+import { Button, ErrorBanner, Sheet, showToast } from "../common";
 import { FormField } from "../forms";
 import { getRecipientsRules, RecipientsField } from "./RecipientsField";
 
@@ -41,7 +40,7 @@ export function SendDocumentSheet({ documentType, document, pdfSource, recipient
         control={form.control}
         rules={getRecipientsRules({ required: true })}
       />
-      {send.error && <Banner tone="error" message={getErrorMessage(send.error)} />}
+      <ErrorBanner error={send.error} />
     </Sheet>
   );
 }

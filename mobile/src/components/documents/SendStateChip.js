@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { StatusChip } from "../common";
 
-const SEND_STATE_STYLES = {
+const SEND_STATE_APPEARANCES = {
   unsent: { tone: "neutral", icon: "mail-outline" },
   queued: { tone: "warning", icon: "time-outline" },
   sent: { tone: "success", icon: "checkmark" },
@@ -13,6 +13,9 @@ const SEND_STATE_STYLES = {
 export function SendStateChip({ sendState }) {
   const { t } = useTranslation();
   return (
-    <StatusChip label={t(`documents.sendStates.${sendState}`)} {...SEND_STATE_STYLES[sendState]} />
+    <StatusChip
+      label={t(`documents.sendStates.${sendState}`)}
+      {...SEND_STATE_APPEARANCES[sendState]}
+    />
   );
 }

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { ChoiceField } from "./ChoiceField";
 import { DateField } from "./DateField";
-import { MultiSelectField, SelectField } from "./SelectField";
+import { SelectField } from "./SelectField";
 import { SwitchField } from "./SwitchField";
 import { NumberField, TextField } from "./TextField";
 
@@ -40,9 +40,6 @@ export function FormField({ component: Component, name, control, rules, ...field
 export const FormTextField = (props) => <FormField component={TextField} {...props} />;
 export const FormNumberField = (props) => <FormField component={NumberField} {...props} />;
 export const FormSelectField = (props) => <FormField component={SelectField} {...props} />;
-export const FormMultiSelectField = (props) => (
-  <FormField component={MultiSelectField} {...props} />
-);
 export const FormDateField = (props) => <FormField component={DateField} {...props} />;
 export const FormSwitchField = (props) => <FormField component={SwitchField} {...props} />;
 export const FormChoiceField = (props) => <FormField component={ChoiceField} {...props} />;

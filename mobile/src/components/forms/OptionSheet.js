@@ -1,6 +1,7 @@
 import { Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { foldSearchText } from "../../domain/searchText";
 import {
   Button,
   CardList,
@@ -22,9 +23,9 @@ const SELECTION_ICONS = {
 const getOptionValue = (option) => option.value;
 
 function filterOptions(options, searchText) {
-  const query = searchText.trim().toLowerCase();
+  const query = foldSearchText(searchText.trim());
   return options.filter(({ label, description = "" }) =>
-    `${label} ${description}`.toLowerCase().includes(query),
+    foldSearchText(`${label} ${description}`).includes(query),
   );
 }
 

@@ -1,7 +1,5 @@
-import xor from "lodash/xor";
 import { useState } from "react";
 
-import { useFormat } from "../../hooks/useFormat";
 import { OptionSheet } from "./OptionSheet";
 import { PickerField } from "./PickerField";
 
@@ -33,32 +31,6 @@ export function SelectField({ options, value, onChange, onSearch, isClearable, .
             onChange(selectedValue);
             closeSheet();
           }}
-        />
-      )}
-    </>
-  );
-}
-
-/** Chooses any number of `options`; the value is an array. */
-export function MultiSelectField({ options, value = [], onChange, ...fieldProps }) {
-  const { formatList } = useFormat();
-  const [isOpen, setIsOpen] = useState(false);
-  const selectedOptions = options.filter((option) => value.includes(option.value));
-  return (
-    <>
-      <PickerField
-        valueText={formatList(selectedOptions.map((option) => option.label))}
-        onPress={() => setIsOpen(true)}
-        {...fieldProps}
-      />
-      {isOpen && (
-        <OptionSheet
-          isMultiple
-          title={fieldProps.label}
-          options={options}
-          selectedValues={value}
-          onSelect={(toggledValue) => onChange(xor(value, [toggledValue]))}
-          onClose={() => setIsOpen(false)}
         />
       )}
     </>

@@ -1,13 +1,8 @@
-import { normalizeDigits, parseReading } from "../../domain/numberInput";
+import { parseReading } from "../../domain/numberInput";
 import { i18n } from "../../i18n";
 import fieldLimits from "../../services/field-limits.json";
 
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
-
-/** Converts typed digits and a decimal comma to the form that `Number` and the API accept. */
-export function normalizeNumberText(text) {
-  return normalizeDigits(String(text)).replace(",", ".");
-}
 
 function findNumberError(text, { minimum, maximum, isInteger }) {
   const number = parseReading(text);

@@ -1,12 +1,11 @@
 export { ChoiceField } from "./ChoiceField";
 export { DateField } from "./DateField";
 export { Field } from "./Field";
-export { buildFieldRules, getFieldRules, normalizeNumberText } from "./fieldRules";
+export { buildFieldRules, getFieldRules } from "./fieldRules";
 export {
   FormChoiceField,
   FormDateField,
   FormField,
-  FormMultiSelectField,
   FormNumberField,
   FormSelectField,
   FormSwitchField,
@@ -15,7 +14,7 @@ export {
 export { FormScreen } from "./FormScreen";
 export { OptionSheet } from "./OptionSheet";
 export { PickerField } from "./PickerField";
-export { MultiSelectField, SelectField } from "./SelectField";
+export { SelectField } from "./SelectField";
 export { SwitchField } from "./SwitchField";
 export { NumberField, SIGNED_KEYBOARD_TYPE, TextField } from "./TextField";
 export { useDiscardConfirmation } from "./useDiscardConfirmation";

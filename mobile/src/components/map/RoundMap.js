@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { hasCoordinates } from "../../domain/geography";
 import { useUserLocation } from "../../hooks/useUserLocation";
 import { Banner, EmptyState } from "../common";
-import { STATE_LOOKS } from "../rounds/StopRow";
+import { STOP_STATE_APPEARANCES } from "../rounds/StopRow";
 import { MapCard } from "./MapCard";
 import { SiteCard } from "./SiteCard";
 
@@ -16,7 +16,7 @@ function buildStopPins(stops) {
       lng: stop.site.lng,
       title: stop.site.name,
       label: String(index + 1),
-      tone: stop.state === "planned" ? "brand" : STATE_LOOKS[stop.state].tone,
+      tone: stop.state === "planned" ? "brand" : STOP_STATE_APPEARANCES[stop.state].tone,
     }))
     .filter(hasCoordinates);
 }

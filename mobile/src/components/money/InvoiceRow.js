@@ -6,7 +6,7 @@ import { joinDetails } from "../../utils/formatter";
 import { Column, ListRow, StatusChip, Text } from "../common";
 import { useMoneyFormat } from "./useMoneyFormat";
 
-const STATUS_STYLES = {
+const STATUS_APPEARANCES = {
   issued: { tone: "brand", icon: "time-outline" },
   partly_paid: { tone: "warning", icon: "pie-chart-outline" },
   paid: { tone: "success", icon: "checkmark" },
@@ -15,7 +15,7 @@ const STATUS_STYLES = {
 
 export function InvoiceStatusChip({ status }) {
   const { t } = useTranslation();
-  return <StatusChip label={t(`invoices.statuses.${status}`)} {...STATUS_STYLES[status]} />;
+  return <StatusChip label={t(`invoices.statuses.${status}`)} {...STATUS_APPEARANCES[status]} />;
 }
 
 /** `invoice` is a result of `getInvoice`. The title defaults to the site's name. */

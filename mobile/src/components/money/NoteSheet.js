@@ -1,8 +1,7 @@
 import { useForm } from "react-hook-form";
 
 import { useAction } from "../../hooks/useAction";
-import { getErrorMessage } from "../../utils/errorMessages";
-import { Banner, Button, Sheet, Text } from "../common";
+import { Button, ErrorBanner, Sheet, Text } from "../common";
 import { FormTextField, getFieldRules } from "../forms";
 
 /**
@@ -41,7 +40,7 @@ export function NoteSheet(props) {
         label={label}
         rules={getFieldRules("CollectionReversal", "reversal_reason")}
       />
-      {save.error && <Banner tone="error" message={getErrorMessage(save.error)} />}
+      <ErrorBanner error={save.error} />
     </Sheet>
   );
 }

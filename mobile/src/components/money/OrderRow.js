@@ -7,7 +7,7 @@ import { joinDetails } from "../../utils/formatter";
 import { Column, ListRow, StatusChip, Text } from "../common";
 import { useMoneyFormat } from "./useMoneyFormat";
 
-const STATUS_STYLES = {
+const STATUS_APPEARANCES = {
   draft: { tone: "neutral", icon: "create-outline" },
   submitted: { tone: "warning", icon: "time-outline" },
   approved: { tone: "brand", icon: "thumbs-up-outline" },
@@ -17,7 +17,7 @@ const STATUS_STYLES = {
 
 export function OrderStatusChip({ status }) {
   const { t } = useTranslation();
-  return <StatusChip label={t(`orders.statuses.${status}`)} {...STATUS_STYLES[status]} />;
+  return <StatusChip label={t(`orders.statuses.${status}`)} {...STATUS_APPEARANCES[status]} />;
 }
 
 export function OrderRow({ order }) {

@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 import { removePartLine, updatePartLine } from "../../actions/partLines";
 import { parseReading } from "../../domain/numberInput";
 import { useAction } from "../../hooks/useAction";
-import { getErrorMessage } from "../../utils/errorMessages";
-import { Banner, Button, Sheet } from "../common";
+import { Banner, Button, ErrorBanner, Sheet } from "../common";
 import { FormSwitchField } from "../forms";
 import { QuantityField } from "./QuantityField";
 
@@ -42,7 +41,7 @@ export function PartLineSheet({ line, onClose }) {
         hint={t("parts.chargeLineHint")}
       />
       {line.order_id && <Banner tone="neutral" message={t("parts.orderUnchanged")} />}
-      {error && <Banner tone="error" message={getErrorMessage(error)} />}
+      <ErrorBanner error={error} />
     </Sheet>
   );
 }

@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { skipStop } from "../../actions/rounds";
 import { useAction } from "../../hooks/useAction";
-import { getErrorMessage } from "../../utils/errorMessages";
-import { Banner, Button, FilterChip, Row } from "../common";
+import { Button, ErrorBanner, FilterChip, Row } from "../common";
 import { FormTextField, getFieldRules } from "../forms";
 
 const SUGGESTION_KEYS = ["noAccess", "customerCancelled", "outOfTime"];
@@ -41,7 +40,7 @@ export function SkipStopForm({ stop, onSkipped }) {
         hint={t("rounds.skip.hint")}
         rules={getFieldRules("RoundStopUpdate", "skip_reason", { required: true })}
       />
-      {skip.error && <Banner tone="error" message={getErrorMessage(skip.error)} />}
+      <ErrorBanner error={skip.error} />
       <Button
         label={t("rounds.skip.confirm")}
         isLoading={skip.isPending}

@@ -5,7 +5,7 @@ import { joinDetails } from "../../utils/formatter";
 import { IconTile, ListRow, StatusChip, Text } from "../common";
 import { useRoundText } from "./useRoundText";
 
-export const STATE_LOOKS = {
+export const STOP_STATE_APPEARANCES = {
   planned: { tone: "neutral" },
   next: { tone: "brand" },
   in_progress: { tone: "brand", icon: "construct" },
@@ -18,7 +18,7 @@ export function StopRow({ stop, number, isNext, userLocation, onPress }) {
   const { t } = useTranslation();
   const { formatWindow, formatDistanceTo } = useRoundText();
   const state = isNext && stop.state === "planned" ? "next" : stop.state;
-  const { tone, icon } = STATE_LOOKS[state];
+  const { tone, icon } = STOP_STATE_APPEARANCES[state];
   const timeWindow =
     formatWindow(stop) ?? (isStopFinished(stop.state) ? null : t("rounds.anyTime"));
   return (

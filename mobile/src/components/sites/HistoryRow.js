@@ -3,14 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../hooks/useFormat";
 import { useOrganisation, useUsersById } from "../../queries/users";
+import { OUTCOME_APPEARANCES } from "../../styles/outcomeAppearances";
 import { joinDetails } from "../../utils/formatter";
 import { ListRow } from "../common";
 
 const APPEARANCES = {
-  passed: { icon: "checkmark", tone: "success" },
-  failed: { icon: "alert", tone: "error" },
-  not_accessible: { icon: "lock-closed", tone: "warning" },
-  not_found: { icon: "help", tone: "warning" },
+  ...OUTCOME_APPEARANCES,
   repaired: { icon: "construct", tone: "warning" },
   unfinished: { icon: "time", tone: "brand" },
   void: { icon: "remove", tone: "neutral" },

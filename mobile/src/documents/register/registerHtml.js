@@ -4,6 +4,7 @@ import { summarizeRegister } from "../../domain/registers";
 import { getDocumentReference } from "../../domain/reports";
 import { UNIT_STATE_TONES } from "../../domain/unitStates";
 import { i18n } from "../../i18n";
+import { OUTCOME_APPEARANCES } from "../../styles/outcomeAppearances";
 import { getFormatter } from "../../utils/formatter";
 import { html } from "../html";
 import {
@@ -18,13 +19,6 @@ import {
   renderTextList,
 } from "../layout";
 import { registerStyles } from "./registerStyles";
-
-const OUTCOME_TONES = {
-  passed: "success",
-  failed: "error",
-  not_accessible: "warning",
-  not_found: "warning",
-};
 
 function renderOverview({ register, formatDay, t }) {
   const summary = summarizeRegister(register);
@@ -79,7 +73,9 @@ function renderChecks(unit, { reportById, formatDay, t }) {
     );
     return html`<tr>
       <td>${formatDay(report.signed_on)}</td>
-      <td class="outcome ${OUTCOME_TONES[check.outcome]}">${t(`outcomes.${check.outcome}`)}</td>
+      <td class="outcome ${OUTCOME_APPEARANCES[check.outcome].tone}">
+        ${t(`outcomes.${check.outcome}`)}
+      </td>
       <td>${renderTextList(report.technician_names)}</td>
       <td>${renderTextList([check.note, ...fulfilledTexts])}</td>
       <td class="numeric muted">${getDocumentReference(report.id)}</td>

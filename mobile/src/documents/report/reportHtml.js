@@ -72,7 +72,7 @@ function renderDefects(context) {
     html`<p>${renderText(defect.description)}</p>
       ${renderPhotos(defect.photo_ids, context)}`,
     html`${renderDefectState(defect, t)}
-      <p class="muted">${t(`reportDocument.severities.${defect.severity}`)}</p>`,
+      <p class="muted">${t(`defects.severities.${defect.severity}`)}</p>`,
   ]);
   return renderSection(t("reportDocument.defects"), renderTable(columns, rows));
 }

@@ -1,15 +1,9 @@
 import { getItemState, isUnreachedOutcome } from "../../domain/checklists";
+import { OUTCOME_APPEARANCES } from "../../styles/outcomeAppearances";
 import { getFormatter } from "../../utils/formatter";
 import { html } from "../html";
 import { renderBadge, renderText, renderTextList } from "../layout";
 import { formatAnswer, formatRange } from "./answerText";
-
-const OUTCOME_TONES = {
-  passed: "success",
-  failed: "error",
-  not_accessible: "warning",
-  not_found: "warning",
-};
 
 /** A photo that is not on this device is named instead, so that the report can be made offline. */
 export function renderPhotos(photoIds, { imageUriById, t }) {
@@ -81,7 +75,7 @@ export function renderUnit(inspection, index, context) {
         </p>
       </div>
       <div class="numeric">
-        ${renderBadge(OUTCOME_TONES[outcome], t(`outcomes.${outcome}`))}
+        ${renderBadge(OUTCOME_APPEARANCES[outcome].tone, t(`outcomes.${outcome}`))}
         <p class="muted">${formatNextDue(inspection.next_due, context)}</p>
       </div>
     </header>

@@ -2,49 +2,22 @@ import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FilterChip, FilterChipRow, Screen, SearchField, TabStrip } from "../../components/common";
-import { SitePickerSheet } from "../../components/forms/SitePicker";
 import { InvoiceList } from "../../components/money/InvoiceList";
+import { SiteFilterChip } from "../../components/sites/SiteFilterChip";
 import { INVOICE_STATUSES } from "../../domain/invoices";
 import { canReadPrices } from "../../domain/roles";
 import { REPORT_STATUS_FILTERS } from "../../queries/reports";
 import { useCurrentUser } from "../../queries/users";
 import { ReportList } from "./reports/ReportList";
 
-function SiteFilterChip({ site, onChange }) {
-  const { t } = useTranslation();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  return (
-    <>
-      <FilterChip
-        icon="business-outline"
-        label={site?.name ?? t("reports.allSites")}
-        trailingIcon={site ? "close" : "chevron-down"}
-        isSelected={Boolean(site)}
-        onPress={() => (site ? onChange(null) : setIsPickerOpen(true))}
-      />
-      {isPickerOpen && (
-        <SitePickerSheet
-          selectedIds={[]}
-          onClose={() => setIsPickerOpen(false)}
-          onSelect={(selectedSite) => {
-            onChange(selectedSite);
-            setIsPickerOpen(false);
-          }}
-        />
-      )}
-    </>
-  );
-}
-
 export function ReportsScreen() {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const [segment, setSegment] = useState("reports");
   const [typedText, setTypedText] = useState("");
-  const [site, setSite] = useState(null);
+  const [siteId, setSiteId] = useState(null);
   const [status, setStatus] = useState(null);
   const searchText = useDeferredValue(typedText.trim());
-  const siteId = site?.id ?? null;
   const isShowingReports = segment === "reports";
   const List = isShowingReports ? ReportList : InvoiceList;
 
@@ -60,7 +33,7 @@ export function ReportsScreen() {
 
   function clearFilters() {
     setTypedText("");
-    setSite(null);
+    setSiteId(null);
     setStatus(null);
   }
 
@@ -75,7 +48,7 @@ export function ReportsScreen() {
       )}
       <SearchField value={typedText} onChange={setTypedText} />
       <FilterChipRow>
-        <SiteFilterChip site={site} onChange={setSite} />
+        <SiteFilterChip siteId={siteId} onChange={setSiteId} />
         {(isShowingReports ? REPORT_STATUS_FILTERS : INVOICE_STATUSES).map((filter) => (
           <FilterChip
             key={filter}

@@ -1,26 +1,20 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EquipmentRow } from "../../components/cards/EquipmentRow";
 import { CardList, EmptyState, NoMatchState, Screen, SearchField } from "../../components/common";
+import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useSearchResults } from "../../queries/search";
 import { useToday } from "../../queries/useToday";
 import { SiteRow } from "./sites/SiteRow";
 
 const RESULT_KINDS = ["code", "site", "equipment"];
-// A search without a match reads every unit, so it should not run for each keystroke.
-const DEBOUNCE_MS = 150;
 
 export function SearchScreen({ navigation }) {
   const { t } = useTranslation();
   const [typedText, setTypedText] = useState("");
-  const [searchText, setSearchText] = useState("");
+  const searchText = useDebouncedValue(typedText.trim());
   const resultsQuery = useSearchResults({ searchText, today: useToday() });
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSearchText(typedText.trim()), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [typedText]);
 
   function renderResult({ kind, id, row }) {
     return kind === "site" ? (

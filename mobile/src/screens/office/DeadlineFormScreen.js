@@ -63,7 +63,7 @@ function DeadlineForm({ navigation, title, equipmentId, deadline }) {
     },
   });
   const intervalRules = getFieldRules(SCHEMA_NAME, "interval_months", { isInteger: true });
-  const isDoneForGood = deadline?.next_due === null;
+  const hasNoNextDue = deadline?.next_due === null;
 
   /** An existing due date is replaced only by one that follows from `last_done`. */
   function proposeNextDue() {
@@ -119,7 +119,7 @@ function DeadlineForm({ navigation, title, equipmentId, deadline }) {
       <FormDateField
         name="next_due"
         label={t("furtherDeadlines.nextDue")}
-        rules={{ required: !isDoneForGood && t("forms.required") }}
+        rules={{ required: !hasNoNextDue && t("forms.required") }}
       />
       {deadline && <DeleteButton deadline={deadline} onDeleted={navigation.goBack} />}
     </FormScreen>

@@ -12,7 +12,7 @@ import {
   Text,
 } from "../../components/common";
 import { DefectRow } from "../../components/deadlines/DefectRow";
-import { SiteFilterChip } from "../../components/deadlines/SiteFilterChip";
+import { SiteFilterChip } from "../../components/sites/SiteFilterChip";
 import { useDefects } from "../../queries/defects";
 
 /** With `interventionId`, a defect that is opened can be marked as repaired in it. */

@@ -2,13 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { dismissEntries } from "../../../actions/outboxEntries";
 import { Banner } from "../../../components/common";
 import { useAction } from "../../../hooks/useAction";
 import { useRowEntries } from "../../../queries/syncState";
 import { useCurrentUser, useUsersById } from "../../../queries/users";
 import { getErrorMessage } from "../../../utils/errorMessages";
-
-const dismissEntries = (store, entries) => store.dismissEntries(entries.map(({ id }) => id));
 
 /** The most pressing of a refused save, a merged save and a colleague's new revision. */
 export function PlanNotices({ plan, hasChanges }) {

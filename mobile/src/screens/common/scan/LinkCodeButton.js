@@ -2,10 +2,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { linkScanCode } from "../../../actions/scanCodes";
-import { Banner, Button, showToast, useConfirm } from "../../../components/common";
+import { Button, ErrorBanner, showToast, useConfirm } from "../../../components/common";
 import { EquipmentPickerSheet } from "../../../components/forms/EquipmentPicker";
 import { useAction } from "../../../hooks/useAction";
-import { getErrorMessage } from "../../../utils/errorMessages";
 
 /** Links `code` to a unit that the user picks, of one site with `siteId`. */
 export function LinkCodeButton({ code, field, siteId, onLinked }) {
@@ -35,7 +34,7 @@ export function LinkCodeButton({ code, field, siteId, onLinked }) {
 
   return (
     <>
-      {link.error && <Banner tone="error" message={getErrorMessage(link.error)} />}
+      <ErrorBanner error={link.error} />
       <Button
         icon="link"
         label={t("scan.link.open")}

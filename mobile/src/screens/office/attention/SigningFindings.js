@@ -10,10 +10,22 @@ import { useInterventionInvoice } from "../../../queries/invoices";
 import { AttentionGroup } from "./AttentionGroup";
 import { useGroupCaption } from "./useGroupCaption";
 
+function VisitRow({ icon, group }) {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      icon={icon}
+      tone="warning"
+      title={group.site_name}
+      subtitle={useGroupCaption(group)}
+      onPress={() => navigation.navigate("Intervention", { interventionId: group.intervention_id })}
+    />
+  );
+}
+
 /** Parts and time that reached the server but were not in the signed report. */
 export function UnbilledWork({ group, onSettle }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatDuration } = useFormat();
   const formatAmount = useMoneyFormat();
   const { lines, labour_minutes: labourMinutes } = group.content;
@@ -37,15 +49,7 @@ export function UnbilledWork({ group, onSettle }) {
       actions={[billAction]}
       onSettle={onSettle}
     >
-      <ListRow
-        icon="cart"
-        tone="warning"
-        title={group.site_name}
-        subtitle={useGroupCaption(group)}
-        onPress={() =>
-          navigation.navigate("Intervention", { interventionId: group.intervention_id })
-        }
-      />
+      <VisitRow icon="cart" group={group} />
       <Divider />
       {lines.map((line) => (
         <KeyValueRow
@@ -82,15 +86,7 @@ export function AdditionalReport({ group, onSettle }) {
       actions={[compareAction]}
       onSettle={onSettle}
     >
-      <ListRow
-        icon="create"
-        tone="warning"
-        title={group.site_name}
-        subtitle={useGroupCaption(group)}
-        onPress={() =>
-          navigation.navigate("Intervention", { interventionId: group.intervention_id })
-        }
-      />
+      <VisitRow icon="create" group={group} />
       <Divider />
       <KeyValueRow label={t("attention.signedBy")} value={signerName} />
       <KeyValueRow

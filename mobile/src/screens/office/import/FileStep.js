@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import {
   Banner,
   Button,
+  ErrorBanner,
   HeroCard,
   ListRow,
   RowCard,
@@ -12,7 +13,6 @@ import {
 } from "../../../components/common";
 import { useSpreadsheetDownload } from "../../../hooks/useSpreadsheetDownload";
 import { useSyncStatus } from "../../../queries/syncState";
-import { ImportErrorBanner } from "./ImportErrorBanner";
 
 const KINDS = ["equipment", "parts"];
 const DOWNLOADS = [
@@ -47,7 +47,7 @@ export function FileStep({ kind, onKindChange, importState }) {
         />
       }
     >
-      <ImportErrorBanner error={importState.error} />
+      <ErrorBanner error={importState.error} />
       {!isOnline && !importState.error && (
         <Banner tone="warning" icon="cloud-offline-outline" message={t("imports.offline")} />
       )}

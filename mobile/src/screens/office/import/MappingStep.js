@@ -3,9 +3,8 @@ import partition from "lodash/partition";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Card, Screen, Text } from "../../../components/common";
+import { Button, Card, ErrorBanner, Screen, Text } from "../../../components/common";
 import { ChoiceField, SelectField } from "../../../components/forms";
-import { ImportErrorBanner } from "./ImportErrorBanner";
 
 const DATE_ORDERS = ["day_first", "month_first"];
 
@@ -72,7 +71,7 @@ export function MappingStep({ importState }) {
         />
       }
     >
-      <ImportErrorBanner error={importState.error} />
+      <ErrorBanner error={importState.error} />
       {ambiguousDate && (
         <Card tone="warning">
           <ChoiceField

@@ -6,6 +6,7 @@ import {
   Card,
   CardList,
   Column,
+  ErrorBanner,
   ListRow,
   ProgressBar,
   Row,
@@ -20,7 +21,6 @@ import { useFormat } from "../../../hooks/useFormat";
 import { useOrganisation } from "../../../queries/users";
 import { getErrorMessage } from "../../../utils/errorMessages";
 import { joinDetails } from "../../../utils/formatter";
-import { ImportErrorBanner } from "./ImportErrorBanner";
 
 function CellErrorRow({ error, columns }) {
   const { t } = useTranslation();
@@ -72,7 +72,7 @@ function PreviewSummary({ importState, validCount }) {
   const { counts, invalid_row_count: invalidCount } = importState.file.preview;
   return (
     <Column gap="md">
-      <ImportErrorBanner error={importState.error} />
+      <ErrorBanner error={importState.error} />
       {importState.isImporting && (
         <Card>
           <Text variant="rowTitle">

@@ -5,9 +5,9 @@ import { useTranslation } from "react-i18next";
 import {
   Button,
   CardList,
+  CheckboxIcon,
   FilterChip,
   FilterChipRow,
-  Icon,
   ListRow,
   NoMatchState,
   SearchField,
@@ -118,13 +118,7 @@ function EquipmentOption({ equipment, isCovered, onPress }) {
       icon={getEquipmentIconName(equipment.type)}
       title={equipment.type}
       subtitle={describeEquipment(equipment)}
-      trailing={
-        <Icon
-          name={isCovered ? "checkbox" : "square-outline"}
-          size="large"
-          color={isCovered ? "brandText" : "inputBorder"}
-        />
-      }
+      trailing={<CheckboxIcon isChecked={isCovered} />}
       onPress={onPress}
     >
       <Text variant="caption">{dueText}</Text>

@@ -7,6 +7,7 @@ import { Field } from "../../../components/forms";
 import { SitePickerSheet } from "../../../components/forms/SitePicker";
 import { useStore } from "../../../context/StoreContext";
 import { hasCoordinates, orderByDistance } from "../../../domain/geography";
+import { moveItem } from "../../../domain/lists";
 import { buildStopDraft } from "../../../domain/roundDrafts";
 import { useStopSites } from "../../../queries/roundPlanning";
 import { StopCard } from "./StopCard";
@@ -38,12 +39,6 @@ export function StopsField({ value: stops, onChange, error, roundDate, startedSt
     onChange(stops.map((stop, stopIndex) => (stopIndex === index ? { ...stop, ...values } : stop)));
   }
 
-  function moveStop(index, offset) {
-    const movedStops = [...stops];
-    movedStops.splice(index + offset, 0, ...movedStops.splice(index, 1));
-    onChange(movedStops);
-  }
-
   const canSort = stops.map(getSite).filter(hasCoordinates).length >= MIN_SORTABLE_STOP_COUNT;
   const sortAction = {
     icon: "swap-vertical",
@@ -66,7 +61,7 @@ export function StopsField({ value: stops, onChange, error, roundDate, startedSt
           isStarted={startedStopIds.includes(stop.id)}
           roundDate={roundDate}
           onChange={(values) => updateStop(index, values)}
-          onMove={(offset) => moveStop(index, offset)}
+          onMove={(offset) => onChange(moveItem(stops, index, index + offset))}
           onRemove={() => removeStop(stop)}
         />
       ))}

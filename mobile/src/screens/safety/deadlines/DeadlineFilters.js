@@ -3,8 +3,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FilterChip, FilterChipRow, Row, StatTile } from "../../../components/common";
-import { SiteFilterChip } from "../../../components/deadlines/SiteFilterChip";
 import { OptionSheet } from "../../../components/forms";
+import { SiteFilterChip } from "../../../components/sites/SiteFilterChip";
 import { getEquipmentIconName } from "../../../domain/equipment";
 import { UNIT_STATE_TONES } from "../../../domain/unitStates";
 import { useFormat } from "../../../hooks/useFormat";

@@ -2,10 +2,9 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { dismissDefect } from "../../../actions/defects";
-import { Banner, Button, Sheet } from "../../../components/common";
+import { Button, ErrorBanner, Sheet } from "../../../components/common";
 import { FormTextField, getFieldRules } from "../../../components/forms";
 import { useAction } from "../../../hooks/useAction";
-import { getErrorMessage } from "../../../utils/errorMessages";
 
 export function DismissalSheet({ defectId, onClose }) {
   const { t } = useTranslation();
@@ -28,7 +27,7 @@ export function DismissalSheet({ defectId, onClose }) {
   );
   return (
     <Sheet isVisible title={t("defects.dismiss")} onClose={onClose} footer={footer}>
-      {dismiss.error && <Banner tone="error" message={getErrorMessage(dismiss.error)} />}
+      <ErrorBanner error={dismiss.error} />
       <FormTextField
         multiline
         control={form.control}

@@ -5,7 +5,7 @@ import { Button, Card, IconTile, Row, Text } from "../../../components/common";
 import { ChoiceField, Field } from "../../../components/forms";
 import { isUnreachedOutcome, UNREACHED_OUTCOMES } from "../../../domain/checklists";
 import { useAction } from "../../../hooks/useAction";
-import { OUTCOME_APPEARANCES } from "../intervention/appearances";
+import { OUTCOME_APPEARANCES } from "../../../styles/outcomeAppearances";
 import { NoteInput } from "./NoteInput";
 
 const DIRECT_OUTCOMES = ["passed", "failed"];

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { answerAllFine } from "../../../actions/answers";
 import { Banner, Button } from "../../../components/common";
 import { useAction } from "../../../hooks/useAction";
+import { OUTCOME_APPEARANCES } from "../../../styles/outcomeAppearances";
 import { playHaptic } from "../../../utils/haptics";
-import { OUTCOME_APPEARANCES } from "../intervention/appearances";
 
 /** "All fine", then the unit's state. Both have one height, so the items below stay in place. */
 export function UnitStatus({ checklist, isEditable }) {

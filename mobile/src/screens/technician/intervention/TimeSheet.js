@@ -2,12 +2,11 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { addTime, correctTime, removeTime } from "../../../actions/timeEntries";
-import { Banner, Button, Sheet, useConfirm } from "../../../components/common";
+import { Button, ErrorBanner, Sheet, useConfirm } from "../../../components/common";
 import { buildFieldRules, FormNumberField } from "../../../components/forms";
 import { sumLabourMinutes } from "../../../domain/labour";
 import { parseReading } from "../../../domain/numberInput";
 import { useAction } from "../../../hooks/useAction";
-import { getErrorMessage } from "../../../utils/errorMessages";
 
 const MAX_TYPED_MINUTES = 24 * 60;
 const MINUTES_RULES = buildFieldRules({
@@ -68,7 +67,7 @@ export function TimeSheet({ interventionId, timeEntry, now, onClose }) {
       footer={footer}
       onClose={onClose}
     >
-      {save.error && <Banner tone="error" message={getErrorMessage(save.error)} />}
+      <ErrorBanner error={save.error} />
       <FormNumberField
         autoFocus
         isInteger

@@ -6,8 +6,8 @@ import { Avatar, ListRow, StatusChip } from "../../../components/common";
 import { UnitReminders } from "../../../components/deadlines/UnitReminders";
 import { getEquipmentIconName, getEquipmentIdentifier } from "../../../domain/equipment";
 import { isUnitToDo } from "../../../domain/inspections";
+import { OUTCOME_APPEARANCES } from "../../../styles/outcomeAppearances";
 import { joinDetails } from "../../../utils/formatter";
-import { OUTCOME_APPEARANCES } from "./appearances";
 
 const NOTE_BLOCKER_REASONS = ["out_of_range", "note_missing"];
 

@@ -3,12 +3,19 @@ import { useKeepAwake } from "expo-keep-awake";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner, Button, Column, ProgressBar, Row, Screen, Text } from "../../../components/common";
+import {
+  Button,
+  Column,
+  ErrorBanner,
+  ProgressBar,
+  Row,
+  Screen,
+  Text,
+} from "../../../components/common";
 import { useDiscardGuard } from "../../../components/forms";
 import { useAttachFile } from "../../../components/media/useAttachFile";
 import { CodedError } from "../../../domain/errors";
 import { formatClipTime } from "../../../domain/mediaFiles";
-import { getErrorMessage } from "../../../utils/errorMessages";
 import { playHaptic } from "../../../utils/haptics";
 
 const MAIN_ACTIONS = {
@@ -91,7 +98,7 @@ export function RecorderFrame({
       }
     >
       {children}
-      {error && <Banner tone="error" message={getErrorMessage(error)} />}
+      <ErrorBanner error={error} />
       <Column gap="sm">
         <Row isSpread>
           <Text role="timer" variant="title" tone={isRecording ? "error" : undefined}>

@@ -20,8 +20,8 @@ export function SiteFilterChip({ siteId, onChange }) {
     <>
       <FilterChip
         icon="business-outline"
-        trailingIcon={siteId ? "close" : undefined}
-        label={site?.name ?? t("deadlines.allSites")}
+        trailingIcon={siteId ? "close" : "chevron-down"}
+        label={site?.name ?? t("reports.allSites")}
         isSelected={Boolean(siteId)}
         onPress={() => (siteId ? onChange(null) : setIsOpen(true))}
       />

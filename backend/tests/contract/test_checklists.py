@@ -1,15 +1,14 @@
-import json
 from dataclasses import asdict
 from datetime import UTC, datetime
-from pathlib import Path
 from uuid import uuid4
 
 import pytest
 
 from roundbook.database.models import ChecklistAnswer
 from roundbook.domain.checklists import Checklist, find_blockers, get_current_answers, get_outcome
+from tests.support.vectors import load_vectors
 
-CASES = json.loads((Path(__file__).parents[3] / "contract" / "checklists.json").read_text())
+CASES = load_vectors("checklists.json")
 
 
 def build_checklist(case):

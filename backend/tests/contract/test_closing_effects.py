@@ -1,15 +1,13 @@
-import json
 from datetime import date, datetime
-from pathlib import Path
 
 import pytest
 
 from roundbook.database.models import Equipment, EquipmentDeadline
 from roundbook.domain.closing_effects import get_equipment_changes, get_fulfilled_deadline_changes
+from tests.support.vectors import load_vectors
 
-CONTRACT_DIRECTORY = Path(__file__).parents[3] / "contract"
-EQUIPMENT_CASES = json.loads((CONTRACT_DIRECTORY / "closing-equipment.json").read_text())
-DEADLINE_CASES = json.loads((CONTRACT_DIRECTORY / "closing-deadlines.json").read_text())
+EQUIPMENT_CASES = load_vectors("closing-equipment.json")
+DEADLINE_CASES = load_vectors("closing-deadlines.json")
 PARSERS = {
     "last_done": date.fromisoformat,
     "next_due": date.fromisoformat,

@@ -1,14 +1,9 @@
-import json
 from datetime import date, datetime
-from pathlib import Path
 
 import pytest
 
 from roundbook.domain.dates import add_months_to_date, calculate_closing_dates, get_deadline_bucket
-
-
-def load_vectors(file_name):
-    return json.loads((Path(__file__).parents[3] / "contract" / file_name).read_bytes())
+from tests.support.vectors import load_vectors
 
 
 @pytest.mark.parametrize("vector", load_vectors("due-dates.json"))

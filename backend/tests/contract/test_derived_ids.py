@@ -1,11 +1,9 @@
-import json
-from pathlib import Path
-
 import pytest
 
 from roundbook.domain import derived_ids
+from tests.support.vectors import load_vectors
 
-CASES = json.loads((Path(__file__).parents[3] / "contract" / "derived-ids.json").read_text())
+CASES = load_vectors("derived-ids.json")
 DERIVE_FUNCTIONS = {
     "intervention": derived_ids.derive_intervention_id,
     "inspection": derived_ids.derive_inspection_id,

@@ -1,11 +1,9 @@
-import json
-from pathlib import Path
-
 import pytest
 
 from roundbook.domain.floor_plans import apply_plan_edits
+from tests.support.vectors import load_vectors
 
-CASES = json.loads((Path(__file__).parents[3] / "contract" / "floor-plan-merge.json").read_text())
+CASES = load_vectors("floor-plan-merge.json")
 
 
 @pytest.mark.parametrize("case", CASES, ids=lambda case: case["name"])

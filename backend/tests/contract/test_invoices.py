@@ -1,7 +1,5 @@
-import json
 from dataclasses import asdict
 from decimal import Decimal
-from pathlib import Path
 
 import pytest
 
@@ -11,10 +9,10 @@ from roundbook.domain.invoices import (
     calculate_credit_totals,
     calculate_invoice_balance,
 )
+from tests.support.vectors import load_vectors
 
-CONTRACT_DIRECTORY = Path(__file__).parents[3] / "contract"
-BALANCE_CASES = json.loads((CONTRACT_DIRECTORY / "invoice-balances.json").read_text())
-CREDIT_CASES = json.loads((CONTRACT_DIRECTORY / "credit-notes.json").read_text())
+BALANCE_CASES = load_vectors("invoice-balances.json")
+CREDIT_CASES = load_vectors("credit-notes.json")
 
 
 def build_credit(values):

@@ -1,13 +1,12 @@
-import json
 from datetime import datetime
-from pathlib import Path
 
 import pytest
 
 from roundbook.database.models import TimeEntry
 from roundbook.domain.labour import sum_labour_minutes
+from tests.support.vectors import load_vectors
 
-CASES = json.loads((Path(__file__).parents[3] / "contract" / "labour-minutes.json").read_text())
+CASES = load_vectors("labour-minutes.json")
 
 
 @pytest.mark.parametrize("case", CASES, ids=lambda case: case["name"])

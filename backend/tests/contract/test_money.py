@@ -1,15 +1,13 @@
-import json
 from decimal import Decimal
-from pathlib import Path
 from types import SimpleNamespace
 
 import pytest
 
 from roundbook.domain.money import calculate_estimate, get_currency_exponent
+from tests.support.vectors import load_vectors
 
-CONTRACT_DIRECTORY = Path(__file__).parents[3] / "contract"
-ESTIMATE_CASES = json.loads((CONTRACT_DIRECTORY / "estimates.json").read_text())
-EXPONENT_CASES = json.loads((CONTRACT_DIRECTORY / "currency-exponents.json").read_text())
+ESTIMATE_CASES = load_vectors("estimates.json")
+EXPONENT_CASES = load_vectors("currency-exponents.json")
 
 
 @pytest.mark.parametrize("case", ESTIMATE_CASES)

@@ -1,11 +1,9 @@
-import json
-from pathlib import Path
-
 import pytest
 
 from roundbook.domain.stops import get_round_status, get_stop_state
+from tests.support.vectors import load_vectors
 
-CASES = json.loads((Path(__file__).parents[3] / "contract" / "round-status.json").read_text())
+CASES = load_vectors("round-status.json")
 
 
 @pytest.mark.parametrize("case", CASES, ids=lambda case: case["name"])

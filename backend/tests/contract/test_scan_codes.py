@@ -1,11 +1,9 @@
-import json
-from pathlib import Path
-
 import pytest
 
 from roundbook.domain.scan_codes import normalize_scan_code
+from tests.support.vectors import load_vectors
 
-VECTORS = json.loads((Path(__file__).parents[3] / "contract/scan-codes.json").read_bytes())
+VECTORS = load_vectors("scan-codes.json")
 
 
 @pytest.mark.parametrize("vector", VECTORS)

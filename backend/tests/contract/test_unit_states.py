@@ -1,12 +1,11 @@
-import json
 from datetime import date
-from pathlib import Path
 
 import pytest
 
 from roundbook.domain.unit_states import list_unit_states
+from tests.support.vectors import load_vectors
 
-VECTORS = json.loads((Path(__file__).parents[3] / "contract" / "unit-states.json").read_bytes())
+VECTORS = load_vectors("unit-states.json")
 
 
 @pytest.mark.parametrize("vector", VECTORS)

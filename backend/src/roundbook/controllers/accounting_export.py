@@ -15,6 +15,7 @@ from sqlalchemy import ColumnElement, and_, select
 
 from roundbook.controllers.accounting_labels import get_accounting_labels
 from roundbook.controllers.invoice_balances import get_invoice_balance
+from roundbook.controllers.lookups import get_organisation
 from roundbook.database.base import SyncedRow, db
 from roundbook.database.models import Collection, CreditNote, Invoice, Organisation, Site, User
 from roundbook.domain.dates import get_date_in_time_zone
@@ -150,7 +151,7 @@ def _build_sheet(scope: ExportScope, table: str, language: Language) -> Sheet:
 
 
 def export_accounting(org_id: UUID, query: AccountingExportQuery, language: Language) -> bytes:
-    organisation = db.session.get_one(Organisation, (org_id, org_id))
+    organisation = get_organisation(org_id)
     labels = get_accounting_labels(language)
     scope = ExportScope(organisation, query.from_date, query.to_date, labels)
     if query.format == "csv":

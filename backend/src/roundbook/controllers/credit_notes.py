@@ -7,7 +7,6 @@ from roundbook.controllers.document_numbers import allocate_document_number
 from roundbook.controllers.invoice_balances import adjust_invoice_balance
 from roundbook.database.base import JsonObject
 from roundbook.database.models import CreditNote, Invoice
-from roundbook.domain.dates import get_date_in_time_zone
 from roundbook.domain.enums import OFFICE_ROLES, DocumentType, Operation
 from roundbook.domain.invoices import Credit, PricedQuantity, calculate_credit_totals
 from roundbook.errors.invoices import CreditExceedsInvoiceError, EmptyCreditNoteError
@@ -63,7 +62,7 @@ def issue_credit_note(context: WriteContext, row_id: UUID, payload: CreditNoteCr
     if totals["total_minor"] == 0:
         raise EmptyCreditNoteError()
 
-    issue_date = get_date_in_time_zone(context.now, context.organisation.time_zone)
+    issue_date = context.today
     number = allocate_document_number(context, DocumentType.CREDIT_NOTE, issue_date)
     context.add(
         CreditNote(

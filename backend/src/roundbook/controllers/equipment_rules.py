@@ -16,7 +16,7 @@ from roundbook.database.models import (
     EquipmentDeadline,
     System,
 )
-from roundbook.domain.dates import add_months_to_date, calculate_next_due, get_date_in_time_zone
+from roundbook.domain.dates import add_months_to_date, calculate_next_due
 from roundbook.domain.derived_ids import derive_equipment_deadline_id
 from roundbook.domain.scan_codes import SCAN_CODE_FIELDS
 from roundbook.errors.sites import (
@@ -30,10 +30,6 @@ from roundbook.sync.context import WriteContext
 MARKER_FIELDS = ("plan_id", "plan_x", "plan_y")
 
 
-def get_today(context: WriteContext) -> date:
-    return get_date_in_time_zone(context.now, context.organisation.time_zone)
-
-
 def add_equipment(
     context: WriteContext, code_index: ScanCodeIndex, equipment_id: UUID, values: Mapping[str, Any]
 ) -> list[DuplicateCodeError]:
@@ -41,8 +37,8 @@ def add_equipment(
 
     A code that has another owner is left out, and its error is returned.
     """
-    today = get_today(context)
-    _validate_last_done(values.get("last_done"), today)
+    today = context.today
+    validate_last_done(values.get("last_done"), today)
     equipment = Equipment(id=equipment_id, **values)
     equipment.site_id = context.get(System, equipment.system_id).site_id
     equipment.created_on = min(values.get("created_on") or today, today)
@@ -62,7 +58,7 @@ def change_equipment(
 ) -> None:
     """Apply column `values` and derive the rest. Raises for a code that has another owner."""
     changes = {name: value for name, value in values.items() if getattr(equipment, name) != value}
-    _validate_last_done(changes.get("last_done"), get_today(context))
+    validate_last_done(changes.get("last_done"), context.today)
     if template_id := changes.get("checklist_template_id"):
         context.get(ChecklistTemplate, template_id)
     if "system_id" in changes:
@@ -87,7 +83,7 @@ def _calculate_next_due(equipment: Equipment) -> date:
     )
 
 
-def _validate_last_done(last_done: date | None, today: date) -> None:
+def validate_last_done(last_done: date | None, today: date) -> None:
     if last_done is not None and last_done > today:
         raise LastDoneInFutureError(last_done=last_done, today=today)
 

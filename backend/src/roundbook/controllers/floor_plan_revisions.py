@@ -7,11 +7,12 @@ from uuid import UUID
 from sqlalchemy import select
 
 from roundbook.controllers.equipment_rules import MARKER_FIELDS
+from roundbook.controllers.lookups import get_row
+from roundbook.controllers.paging import build_changes_page
 from roundbook.database.base import JsonObject, db
 from roundbook.database.models import Equipment, FloorPlan, FloorPlanRevision, User
 from roundbook.domain.enums import OPERATIONS_ROLES, Operation
 from roundbook.domain.floor_plans import MAX_MARKER_COUNT, MAX_STROKE_COUNT, apply_plan_edits
-from roundbook.errors.base import NotFoundError
 from roundbook.errors.floor_plans import (
     PlanConflictError,
     TooManyMarkersError,
@@ -22,7 +23,6 @@ from roundbook.sync.changes import read_changes
 from roundbook.sync.context import WriteContext
 from roundbook.sync.handlers import Conflict, EntryHandler
 from roundbook.sync.publisher import publish_event
-from roundbook.sync.visibility import filter_changes
 
 REVISION_PAGE_SIZE = 10
 
@@ -123,9 +123,7 @@ def _write_marker_fields(
 
 def get_revision_page(user: User, plan_id: UUID, cursor: int | None) -> dict[str, Any]:
     """Revisions have no gaps, so `cursor` is the number of the page's newest one."""
-    plan = db.session.get(FloorPlan, (plan_id, user.org_id))
-    if plan is None:
-        raise NotFoundError(table="floor_plans", row_id=plan_id)
+    plan = get_row(FloorPlan, user.org_id, plan_id)
     newest_revision = cursor or plan.revision
     next_revision = newest_revision - REVISION_PAGE_SIZE
     changes = read_changes(
@@ -134,10 +132,7 @@ def get_revision_page(user: User, plan_id: UUID, cursor: int | None) -> dict[str
         FloorPlanRevision.plan_id == plan_id,
         FloorPlanRevision.revision.between(next_revision + 1, newest_revision),
     )
-    return {
-        "changes": filter_changes(user.role, changes),
-        "next_cursor": str(next_revision) if next_revision > 0 else None,
-    }
+    return build_changes_page(user, changes, str(next_revision) if next_revision > 0 else None)
 
 
 ENTRY_HANDLERS = (

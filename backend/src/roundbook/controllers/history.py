@@ -1,14 +1,13 @@
-"""Pages through the interventions of a site or of one equipment, newest first.
-
-The cursor is the id of the last intervention of the previous page.
-"""
+"""Pages through the interventions of a site or of one equipment, newest first."""
 
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, select, tuple_, union
+from sqlalchemy import ColumnElement, CompoundSelect, select, union
 
-from roundbook.database.base import db, is_in_ids
+from roundbook.controllers.lookups import get_row
+from roundbook.controllers.paging import IdPage, build_changes_page, read_id_page
+from roundbook.database.base import is_in_ids
 from roundbook.database.models import (
     ChecklistAnswer,
     Defect,
@@ -19,25 +18,22 @@ from roundbook.database.models import (
     Site,
     User,
 )
-from roundbook.errors.base import NotFoundError
 from roundbook.sync.changes import RowChange, read_changes
-from roundbook.sync.context import RowT
-from roundbook.sync.visibility import filter_changes
 
 HISTORY_PAGE_SIZE = 20
 
 
 def get_site_history(user: User, site_id: UUID, cursor: UUID | None) -> dict[str, Any]:
-    _get_row(Site, user.org_id, site_id)
+    get_row(Site, user.org_id, site_id)
     intervention_ids, next_cursor = _read_page(user.org_id, Intervention.site_id == site_id, cursor)
     changes = _read_headers(user.org_id, intervention_ids)
-    return {"changes": filter_changes(user.role, changes), "next_cursor": next_cursor}
+    return build_changes_page(user, changes, next_cursor)
 
 
 def get_equipment_history(user: User, equipment_id: UUID, cursor: UUID | None) -> dict[str, Any]:
     """A repair has no inspection; it belongs to the history through the defect it resolved."""
     org_id = user.org_id
-    _get_row(Equipment, org_id, equipment_id)
+    get_row(Equipment, org_id, equipment_id)
     is_own_inspection = (Inspection.org_id == org_id) & (Inspection.equipment_id == equipment_id)
     is_own_defect = (Defect.org_id == org_id) & (Defect.equipment_id == equipment_id)
     related_ids: CompoundSelect[Any] = union(
@@ -66,34 +62,13 @@ def get_equipment_history(user: User, equipment_id: UUID, cursor: UUID | None) -
             is_in_ids(Defect.resolved_intervention_id, intervention_ids),
         ),
     ]
-    return {"changes": filter_changes(user.role, changes), "next_cursor": next_cursor}
+    return build_changes_page(user, changes, next_cursor)
 
 
-def _get_row(model: type[RowT], org_id: UUID, row_id: UUID) -> RowT:
-    row = db.session.get(model, (row_id, org_id))
-    if row is None:
-        raise NotFoundError(table=model.__tablename__, row_id=row_id)
-    return row
-
-
-def _read_page(
-    org_id: UUID, condition: ColumnElement[bool], cursor: UUID | None
-) -> tuple[list[UUID], UUID | None]:
-    """Return the ids of one page of interventions, and the next cursor."""
-    statement = (
-        select(Intervention.id)
-        .where(Intervention.org_id == org_id, condition)
-        .order_by(Intervention.created_at.desc(), Intervention.id.desc())
-        .limit(HISTORY_PAGE_SIZE + 1)
+def _read_page(org_id: UUID, condition: ColumnElement[bool], cursor: UUID | None) -> IdPage:
+    return read_id_page(
+        Intervention.created_at, org_id, condition, cursor=cursor, page_size=HISTORY_PAGE_SIZE
     )
-    if cursor is not None:
-        previous = _get_row(Intervention, org_id, cursor)
-        statement = statement.where(
-            tuple_(Intervention.created_at, Intervention.id) < (previous.created_at, previous.id)
-        )
-    intervention_ids = list(db.session.scalars(statement))
-    page_ids = intervention_ids[:HISTORY_PAGE_SIZE]
-    return page_ids, page_ids[-1] if len(intervention_ids) > HISTORY_PAGE_SIZE else None
 
 
 def _read_headers(org_id: UUID, intervention_ids: list[UUID]) -> list[RowChange]:

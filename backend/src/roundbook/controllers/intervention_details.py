@@ -3,7 +3,8 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from roundbook.database.base import db, is_in_ids
+from roundbook.controllers.lookups import get_row
+from roundbook.database.base import is_in_ids
 from roundbook.database.models import (
     Attachment,
     ChecklistAnswer,
@@ -21,7 +22,6 @@ from roundbook.database.models import (
     User,
 )
 from roundbook.database.models import Collection as PaymentCollection
-from roundbook.errors.base import NotFoundError
 from roundbook.sync.changes import RowChange, read_changes, read_deletions
 from roundbook.sync.visibility import WireChange, filter_changes
 
@@ -49,8 +49,7 @@ def read_intervention_changes(org_id: UUID, intervention_ids: Collection[UUID]) 
 
 
 def require_intervention(org_id: UUID, intervention_id: UUID) -> None:
-    if db.session.get(Intervention, (intervention_id, org_id)) is None:
-        raise NotFoundError(table="interventions", row_id=intervention_id)
+    get_row(Intervention, org_id, intervention_id)
 
 
 def get_intervention_changes(user: User, intervention_id: UUID) -> list[WireChange]:

@@ -21,8 +21,8 @@ from roundbook.errors.interventions import (
     DerivedIdMismatchError,
     FollowUpOfUnfinishedError,
     SiteMismatchError,
-    StopNotAssignedError,
 )
+from roundbook.errors.rounds import StopNotAssignedError
 from roundbook.errors.sync import RowExistsError
 from roundbook.schemas.interventions import InterventionCreate
 from roundbook.sync.context import WriteContext
@@ -36,7 +36,7 @@ def _find_assigned_stop(context: WriteContext, stop_id: UUID, site_id: UUID) -> 
     assignment = db.session.get(StopAssignment, (stop_id, user.id))
     is_on_round = stop is not None and user.id in context.get(Round, stop.round_id).technician_ids
     if not (assignment or is_on_round or user.role in OFFICE_ROLES):
-        raise StopNotAssignedError(round_stop_id=stop_id)
+        raise StopNotAssignedError(stop_id=stop_id)
     if (stop_record := stop or assignment) and stop_record.site_id != site_id:
         raise SiteMismatchError(table="round_stops", row_id=stop_id, site_id=site_id)
     return stop

@@ -5,8 +5,10 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, tuple_
+from sqlalchemy import func, select
 
+from roundbook.controllers.lookups import get_organisation
+from roundbook.controllers.paging import build_changes_page, read_id_page
 from roundbook.database.base import db, is_in_ids
 from roundbook.database.models import (
     Collection,
@@ -14,49 +16,16 @@ from roundbook.database.models import (
     Delivery,
     Intervention,
     Invoice,
-    Organisation,
     PartOrder,
     Site,
     User,
 )
 from roundbook.domain.periods import get_period_bounds
-from roundbook.errors.base import NotFoundError
 from roundbook.schemas.invoices import InvoiceHistoryQuery
 from roundbook.schemas.parts import OrderHistoryQuery
 from roundbook.sync.changes import RowChange, read_changes
-from roundbook.sync.visibility import filter_changes
 
 PAGE_SIZE = 50
-
-
-def _list_page_ids(
-    model: type[Invoice | PartOrder],
-    org_id: UUID,
-    cursor: UUID | None,
-    conditions: list[ColumnElement[bool]],
-) -> Sequence[UUID]:
-    """Return the ids that follow the row `cursor`, newest first."""
-    statement = (
-        select(model.id)
-        .where(model.org_id == org_id, *conditions)
-        .order_by(model.created_at.desc(), model.id.desc())
-        .limit(PAGE_SIZE)
-    )
-    if cursor:
-        cursor_time = db.session.scalar(
-            select(model.created_at).where(model.org_id == org_id, model.id == cursor)
-        )
-        if cursor_time is None:
-            raise NotFoundError(table=model.__tablename__, row_id=cursor)
-        statement = statement.where(tuple_(model.created_at, model.id) < (cursor_time, cursor))
-    return db.session.scalars(statement).all()
-
-
-def _build_page(user: User, changes: list[RowChange], row_ids: Sequence[UUID]) -> dict[str, Any]:
-    return {
-        "changes": filter_changes(user.role, changes),
-        "next_cursor": row_ids[-1] if len(row_ids) == PAGE_SIZE else None,
-    }
 
 
 def _read_invoice_changes(org_id: UUID, invoice_ids: Sequence[UUID]) -> list[RowChange]:
@@ -86,19 +55,23 @@ def get_invoice_history_page(user: User, query: InvoiceHistoryQuery) -> dict[str
         conditions.append(Invoice.site_id == query.site_id)
     if query.status:
         conditions.append(Invoice.status == query.status)
-    invoice_ids = _list_page_ids(Invoice, user.org_id, query.cursor, conditions)
-    return _build_page(user, _read_invoice_changes(user.org_id, invoice_ids), invoice_ids)
+    invoice_ids, next_cursor = read_id_page(
+        Invoice.created_at, user.org_id, *conditions, cursor=query.cursor, page_size=PAGE_SIZE
+    )
+    return build_changes_page(user, _read_invoice_changes(user.org_id, invoice_ids), next_cursor)
 
 
 def get_order_history_page(user: User, query: OrderHistoryQuery) -> dict[str, Any]:
     conditions = [PartOrder.status == query.status] if query.status else []
-    order_ids = _list_page_ids(PartOrder, user.org_id, query.cursor, conditions)
+    order_ids, next_cursor = read_id_page(
+        PartOrder.created_at, user.org_id, *conditions, cursor=query.cursor, page_size=PAGE_SIZE
+    )
     changes = read_changes(PartOrder, user.org_id, is_in_ids(PartOrder.id, order_ids))
-    return _build_page(user, changes, order_ids)
+    return build_changes_page(user, changes, next_cursor)
 
 
 def get_daily_collections_page(user: User, day: date) -> dict[str, Any]:
-    organisation = db.session.get_one(Organisation, (user.org_id, user.org_id))
+    organisation = get_organisation(user.org_id)
     start, end = get_period_bounds(day, day, organisation.time_zone)
     invoice_ids = db.session.scalars(
         select(Collection.invoice_id).where(
@@ -108,4 +81,4 @@ def get_daily_collections_page(user: User, day: date) -> dict[str, Any]:
         )
     ).all()
     changes = _read_invoice_changes(user.org_id, invoice_ids)
-    return {"changes": filter_changes(user.role, changes), "next_cursor": None}
+    return build_changes_page(user, changes, next_cursor=None)

@@ -2,13 +2,13 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Sequence
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import date, datetime
 from typing import NamedTuple
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import and_, or_, select
 
+from roundbook.controllers.lookups import get_row
 from roundbook.controllers.scan_codes import get_codes
 from roundbook.database.base import JsonObject, db, is_in_ids
 from roundbook.database.models import (
@@ -22,8 +22,8 @@ from roundbook.database.models import (
     System,
 )
 from roundbook.domain.dates import get_date_in_time_zone
+from roundbook.domain.periods import get_period_bounds
 from roundbook.domain.unit_states import UnitState, list_unit_states
-from roundbook.errors.base import NotFoundError
 from roundbook.schemas.registers import (
     RegisterCheck,
     RegisterDeadline,
@@ -33,6 +33,7 @@ from roundbook.schemas.registers import (
     RegisterResponse,
     RegisterUnit,
 )
+from roundbook.sync.context import get_current_time
 
 
 class Period(NamedTuple):
@@ -44,12 +45,6 @@ class Period(NamedTuple):
 
     def get_local_date(self, instant: datetime) -> date:
         return get_date_in_time_zone(instant, self.time_zone)
-
-
-def _build_period(query: RegisterQuery, time_zone: str) -> Period:
-    midnight = time(tzinfo=ZoneInfo(time_zone))
-    start = datetime.combine(query.from_date, midnight)
-    return Period(start, datetime.combine(query.to_date + timedelta(days=1), midnight), time_zone)
 
 
 def _build_check(report_id: UUID, inspection: JsonObject) -> RegisterCheck:
@@ -164,11 +159,10 @@ def _list_states(
 def build_register(
     organisation: Organisation, site_id: UUID, query: RegisterQuery
 ) -> RegisterResponse:
-    site = db.session.get(Site, (site_id, organisation.id))
-    if site is None:
-        raise NotFoundError(table="sites", row_id=site_id)
-    period = _build_period(query, organisation.time_zone)
-    today = period.get_local_date(datetime.now(UTC))
+    site = get_row(Site, organisation.id, site_id)
+    time_zone = organisation.time_zone
+    period = Period(*get_period_bounds(query.from_date, query.to_date, time_zone), time_zone)
+    today = period.get_local_date(get_current_time())
     reports, checks = _read_reports(site, period)
     equipment_rows = _read_equipment(site, query.from_date, checks.keys())
     deadlines = _read_deadlines(site.org_id, [equipment.id for equipment, _ in equipment_rows])

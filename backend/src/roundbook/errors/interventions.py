@@ -1,12 +1,6 @@
 from roundbook.errors.base import ApiError
 
 
-class StopNotAssignedError(ApiError):
-    code = "stop_not_assigned"
-    message_template = "The user was never assigned to stop {round_stop_id}."
-    status_code = 403
-
-
 class DerivedIdMismatchError(ApiError):
     code = "derived_id_mismatch"
     message_template = "row_id is {row_id}; expected the derived id {expected_id}."

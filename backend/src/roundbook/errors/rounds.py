@@ -15,7 +15,7 @@ class StopAlreadyStartedError(ApiError):
 
 class StopNotAssignedError(ApiError):
     code = "stop_not_assigned"
-    message_template = "The user is not in technician_ids of the round of stop {stop_id}."
+    message_template = "The user is not assigned to the round of stop {stop_id}."
     status_code = 403
 
 

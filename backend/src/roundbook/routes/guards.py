@@ -6,8 +6,8 @@ from typing import Any, ParamSpec, TypeVar
 
 from flask import Response, g, request
 
+from roundbook.controllers.lookups import get_organisation
 from roundbook.controllers.sessions import Identity, authenticate_token, renew_token_if_due
-from roundbook.database.base import db
 from roundbook.database.models import Organisation, User
 from roundbook.domain.enums import ALL_ROLES, Role
 from roundbook.errors.base import ForbiddenError, UnauthenticatedError
@@ -31,8 +31,7 @@ def get_current_user() -> User:
 
 
 def get_current_organisation() -> Organisation:
-    org_id = get_current_user().org_id
-    return db.session.get_one(Organisation, (org_id, org_id))
+    return get_organisation(get_current_user().org_id)
 
 
 def _guard_view(view: Callable[P, R], roles: frozenset[Role] | None) -> Callable[P, R]:

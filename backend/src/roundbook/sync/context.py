@@ -3,7 +3,7 @@
 from collections import defaultdict
 from collections.abc import Callable, Collection, Iterable, Iterator
 from contextlib import contextmanager
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from functools import cache, partial
 from typing import Any, TypeVar, cast
 from uuid import UUID, uuid4
@@ -12,6 +12,7 @@ from sqlalchemy import ColumnElement, Select, any_, select, text
 
 from roundbook.database.base import ORG_ID, ROW_IDS, SyncedRow, db
 from roundbook.database.models import Organisation, SyncCounter, Tombstone, User
+from roundbook.domain.dates import get_date_in_time_zone
 from roundbook.domain.enums import Role
 from roundbook.errors.base import ForbiddenError, NotFoundError, UnauthenticatedError
 from roundbook.schemas.common import normalize_timestamp
@@ -67,6 +68,11 @@ class WriteContext:
     @property
     def organisation(self) -> Organisation:
         return self.get(Organisation, self.org_id)
+
+    @property
+    def today(self) -> date:
+        """The date of `now` in the organisation's time zone."""
+        return get_date_in_time_zone(self.now, self.organisation.time_zone)
 
     def require_role(self, roles: Collection[Role]) -> None:
         if self.user.role not in roles:

@@ -16,6 +16,7 @@ from roundbook.controllers.digests import (
     list_digest_units,
     list_pending_recipients,
 )
+from roundbook.controllers.lookups import get_organisation
 from roundbook.database.base import db
 from roundbook.database.models import Organisation, User
 from roundbook.domain.dates import get_date_in_time_zone
@@ -80,7 +81,7 @@ def _send_digest(
 @shared_task(name="send_weekly_digests")
 def send_weekly_digests(org_id: str) -> None:
     """A delivery is committed only after its mail, so the next hourly run repeats a failed one."""
-    organisation = db.session.get_one(Organisation, (UUID(org_id), UUID(org_id)))
+    organisation = get_organisation(UUID(org_id))
     now = datetime.now(UTC)
     today = get_date_in_time_zone(now, organisation.time_zone)
     week_start = get_week_start(now, organisation.time_zone)

@@ -11,6 +11,7 @@ from redis import RedisError
 from sqlalchemy import func, select
 
 from roundbook.config import get_settings
+from roundbook.controllers.lookups import get_organisation
 from roundbook.database.base import db
 from roundbook.database.models import Organisation, User
 from roundbook.domain.enums import OFFICE_ROLES, DateOrder
@@ -123,7 +124,7 @@ def run_import(
     content = form.file.read()
     if len(content) > MAX_FILE_BYTES:
         raise FileTooLargeError(size_bytes=len(content), max_size_bytes=MAX_FILE_BYTES)
-    organisation = db.session.get_one(Organisation, (user.org_id, user.org_id))
+    organisation = get_organisation(user.org_id)
     table = find_table(read_rows(content), kind.build_fields(organisation, None), form.mapping)
     date_cells = (cell for name in kind.date_field_names for cell in table.list_cells(name))
     date_order = form.date_order or detect_date_order(date_cells)

@@ -12,12 +12,11 @@ from roundbook.domain.scan_codes import normalize_scan_code
 from roundbook.errors.imports import RepeatedCodeError
 from roundbook.schemas.common import MAX_MINOR_UNITS
 from roundbook.schemas.imports import ImportCounts
+from roundbook.schemas.parts import MAX_STOCK
 from roundbook.spreadsheets.number_cells import parse_amount_minor, parse_integer
 from roundbook.spreadsheets.table import CellError, Field, Record
 from roundbook.spreadsheets.text_cells import parse_identifier, parse_name
 from roundbook.sync.context import WriteContext
-
-MAX_STOCK = 1_000_000
 
 
 def build_part_fields(organisation: Organisation, _date_order: DateOrder | None) -> list[Field]:

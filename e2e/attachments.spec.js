@@ -12,7 +12,7 @@ import {
   MANUAL,
   openAttachmentsTab,
   pickFile,
-  pressButton,
+  pressExactButton,
 } from "./support/attachments";
 import { createRotatedPhoto, createStop } from "./support/interventions";
 
@@ -54,7 +54,7 @@ test("a rotated 4032×3024 photo reaches a colleague as an upright 1536×2048 JP
 
   const secondPage = await openDevice(secondTechnician);
   await openAttachmentsTab(secondPage, t);
-  await pressButton(secondPage, "Photo 1");
+  await pressExactButton(secondPage, "Photo 1");
   const image = secondPage.getByRole("img", { name: "label.jpg" }).locator("img");
   await expect(image).toHaveJSProperty("naturalWidth", 1536);
   await expect(image).toHaveJSProperty("naturalHeight", 2048);
@@ -67,16 +67,16 @@ test("a rotated 4032×3024 photo reaches a colleague as an upright 1536×2048 JP
 
 test("an audio clip recorded offline uploads and plays", async ({ technician }) => {
   await goOffline(page);
-  await pressButton(page, "Record audio");
-  await pressButton(page, "Start recording");
+  await pressExactButton(page, "Record audio");
+  await pressExactButton(page, "Start recording");
   await expect(page.getByRole("timer")).toHaveText(/0:0[2-9]/);
-  await pressButton(page, "Stop and attach");
+  await pressExactButton(page, "Stop and attach");
   await expect(page.getByText("Waiting", { exact: true })).toBeVisible();
 
   await goOnline(page);
   await waitForUpToDate(page);
   await page.getByRole("button", { name: /^Audio .*m4a/ }).click();
-  await pressButton(page, "Play");
+  await pressExactButton(page, "Play");
 
   await expect(page.getByRole("progressbar")).not.toHaveAttribute("aria-valuenow", "0");
   expect(await pullRows(technician, "attachments")).toMatchObject([
@@ -87,8 +87,8 @@ test("an audio clip recorded offline uploads and plays", async ({ technician }) 
 test("a file that is added and removed offline leaves nothing to send", async ({ technician }) => {
   await goOffline(page);
   await pickFile(page, "Document", MANUAL);
-  await pressButton(page, `Remove ${MANUAL.name}`);
-  await pressButton(page, "Remove");
+  await pressExactButton(page, `Remove ${MANUAL.name}`);
+  await pressExactButton(page, "Remove");
   await expect(getSyncBadge(page)).toContainText("2 pending");
 
   await goOnline(page);
@@ -105,7 +105,7 @@ test("a failed upload succeeds after Retry", async ({ technician }) => {
   await page.route("**/api/attachments", (route) => route.fulfill(refusal), { times: 1 });
   await pickFile(page, "Document", MANUAL);
 
-  await pressButton(page, "Upload failed. Retry");
+  await pressExactButton(page, "Upload failed. Retry");
 
   await waitForUpToDate(page);
   expect(await pullRows(technician, "attachments")).toMatchObject([{ upload_state: "uploaded" }]);

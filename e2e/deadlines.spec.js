@@ -3,6 +3,7 @@ import {
   chooseFile,
   expect,
   extractPdfText,
+  getButton,
   goOffline,
   goOnline,
   insertRow,
@@ -15,12 +16,7 @@ import {
 import { createMonitoredSite, openRegister, readDeadlineList } from "./support/deadlines";
 import { createRotatedPhoto } from "./support/interventions";
 import { getDate } from "./support/rounds";
-import {
-  createCompletedVisit,
-  getVisibleButton,
-  openSignature,
-  signAndClose,
-} from "./support/signing";
+import { createCompletedVisit, openSignature, signAndClose } from "./support/signing";
 
 const TALL_VIEWPORT = { width: 390, height: 1400 };
 const LIST_PATTERN = /^(Overdue|Defective or not reached|Due in 30 days|Later)$|Harbour Hotel/;
@@ -85,7 +81,7 @@ test("Deadlines and the register agree on a passed, a failed and an unreached un
     ]);
 
   await openRegister(page, t, "Harbour Hotel");
-  await getVisibleButton(page, t("documents.openPdf")).click();
+  await getButton(page, t("documents.openPdf")).click();
   const text = await extractPdfText(await readOpenPdf(page));
   const [, passedText, failedText, unreachedText] = text.replace(/\s+/g, " ").split("Powder 6 kg");
   const [report] = await pullRows(admin, "reports");
@@ -106,28 +102,28 @@ test("a defect that a safety manager raises offline is closed by a signed repair
   await addUnit("Hose reel", 90);
   const page = await openDevice(safetyManager);
   await goOffline(page);
-  await getVisibleButton(page, "Hose reel").click();
-  await getVisibleButton(page, t("defects.raise")).click();
+  await getButton(page, "Hose reel").click();
+  await getButton(page, t("defects.raise")).click();
   await page.getByRole("textbox", { name: t("defects.description") }).fill("Hose cracked");
-  await chooseFile(getVisibleButton(page, t("photos.choose")), await createRotatedPhoto(page));
+  await chooseFile(getButton(page, t("photos.choose")), await createRotatedPhoto(page));
   await expect(page.getByRole("button", { name: /Remove Photo 1/i })).toBeVisible();
-  await getVisibleButton(page, t("defects.submit")).click();
-  await getVisibleButton(page, "Hose cracked").click();
+  await getButton(page, t("defects.submit")).click();
+  await getButton(page, "Hose cracked").click();
   await goOnline(page);
   await waitForUpToDate(page);
 
   const technicianPage = await openDevice(technician);
   await technicianPage.getByRole("tab", { name: "More" }).click();
   for (const name of ["Deadlines", "Open defects 1", "Hose cracked"]) {
-    await getVisibleButton(technicianPage, name).click();
+    await getButton(technicianPage, name).click();
   }
-  await expect(getVisibleButton(technicianPage, "Photo 1")).toBeVisible();
+  await expect(getButton(technicianPage, "Photo 1")).toBeVisible();
   for (const key of [
     "defects.startRepair",
     "newIntervention.start",
     "interventions.signAndClose",
   ]) {
-    await getVisibleButton(technicianPage, t(key)).click();
+    await getButton(technicianPage, t(key)).click();
   }
   await signAndClose(technicianPage, t);
 
@@ -145,11 +141,11 @@ test("signing moves a further deadline that the technician ticked", async ({
   await insertRow(admin, "equipment_deadlines", { ...deadline, equipment_id: equipment[0].id });
   const page = await openDevice(technician);
 
-  await getVisibleButton(page, t("rounds.stop.continue")).click();
-  await getVisibleButton(page, "Due: Overhaul").click();
+  await getButton(page, t("rounds.stop.continue")).click();
+  await getButton(page, "Due: Overhaul").click();
   await page.getByRole("checkbox", { name: "Overhaul" }).click();
-  await getVisibleButton(page, t("common.back")).click();
-  await getVisibleButton(page, t("interventions.signAndClose")).click();
+  await getButton(page, t("common.back")).click();
+  await getButton(page, t("interventions.signAndClose")).click();
   await signAndClose(page, t);
 
   await expect
@@ -168,7 +164,7 @@ test("a safety manager shares the register as a spreadsheet", async ({
   await openRegister(page, t, "Harbour Hotel");
 
   const download = page.waitForEvent("download");
-  await getVisibleButton(page, t("register.shareSpreadsheet")).click();
+  await getButton(page, t("register.shareSpreadsheet")).click();
 
   expect((await download).suggestedFilename()).toBe(`Register ${getDate()} Harbour Hotel.xlsx`);
 });
@@ -176,12 +172,12 @@ test("a safety manager shares the register as a spreadsheet", async ({
 test("the server accepts every starter checklist", async ({ admin, openDevice, t }) => {
   const page = await openDevice(admin);
   await page.getByRole("tab", { name: "More" }).click();
-  await getVisibleButton(page, t("navigation.checklists")).click();
-  await getVisibleButton(page, t("starterChecklists.open")).click();
+  await getButton(page, t("navigation.checklists")).click();
+  await getButton(page, t("starterChecklists.open")).click();
 
   await expect(page.getByRole("checkbox")).toHaveCount(7);
   for (const checkbox of await page.getByRole("checkbox").all()) await checkbox.click();
-  await getVisibleButton(page, "Add selected (7)").click();
+  await getButton(page, "Add selected (7)").click();
 
   await expect.poll(() => pullRows(admin, "checklist_templates")).toHaveLength(7);
 });

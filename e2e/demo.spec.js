@@ -1,7 +1,7 @@
 import { loadDemoData } from "../dev/demo";
 import { DEMO_LOGINS } from "../dev/demo/logins";
-import { createUniqueEmail, expect, test, waitForUpToDate } from "./support";
-import { getVisibleButton, signAndClose } from "./support/signing";
+import { createUniqueEmail, expect, getButton, test, waitForUpToDate } from "./support";
+import { signAndClose } from "./support/signing";
 
 test("the demo technician completes the next stop of the demo round", async ({
   server,
@@ -12,7 +12,7 @@ test("the demo technician completes the next stop of the demo round", async ({
   const logins = DEMO_LOGINS.map((login) => ({ ...login, email: createUniqueEmail(login.key) }));
   const { technician } = await loadDemoData(server, logins);
   const page = await openDevice(technician);
-  const press = (name) => getVisibleButton(page, name).click();
+  const press = (name) => getButton(page, name).click();
 
   await press(/^Start/);
   await press("EQ-0043");

@@ -1,5 +1,5 @@
 import { expect, goOffline, goOnline, pullRows, test, waitForUpToDate } from "./support";
-import { pickFile, pressButton } from "./support/attachments";
+import { pickFile, pressExactButton } from "./support/attachments";
 import {
   dragOnPlan,
   fetchRevisions,
@@ -26,7 +26,7 @@ const buildNearMarker = (unit, x, y) => ({
 });
 
 async function drawLine(page, points = LINE) {
-  await pressButton(page, "Draw");
+  await pressExactButton(page, "Draw");
   await dragOnPlan(page, points);
 }
 
@@ -56,13 +56,13 @@ test("acceptance check 10: two saves of revision 3 give revisions 4 and 5, and a
   await openPlan(secondPage, t);
   await expect(secondPage.getByText("Revision 3 · Harbour Hotel")).toBeVisible();
   await drawLine(secondPage);
-  await pressButton(page, "Markers");
+  await pressExactButton(page, "Markers");
   await tapPlan(page, [0.25, 0.75]);
   await page.getByRole("radio", { name: /Foam 9 l/ }).click();
 
-  await pressButton(page, SAVE);
+  await pressExactButton(page, SAVE);
   await expect(secondPage.getByText(`${technician.name} saved revision 4.`)).toBeVisible();
-  await pressButton(secondPage, SAVE);
+  await pressExactButton(secondPage, SAVE);
 
   await expect(secondPage.getByText(/Revision 5 has the changes of you both/)).toBeVisible();
   const [fourth, fifth] = (await fetchRevisions(admin, plan)).slice(3);
@@ -83,22 +83,22 @@ test("a round's plan is edited offline, twice and without a conflict", async ({
   await goOffline(page);
   await openPlan(page, t);
 
-  await pressButton(page, "Markers");
+  await pressExactButton(page, "Markers");
   await dragOnPlan(page, [
     [0.5, 0.5],
     [0.8, 0.2],
   ]);
-  await pressButton(page, SAVE);
+  await pressExactButton(page, SAVE);
   await expect(page.getByRole("button", { name: SAVE })).toBeDisabled();
   await drawLine(page);
   await dragOnPlan(page, [
     [0.2, 0.8],
     [0.6, 0.8],
   ]);
-  await pressButton(page, "Undo");
-  await pressButton(page, "Erase");
+  await pressExactButton(page, "Undo");
+  await pressExactButton(page, "Erase");
   await tapPlan(page, [0.8, 0.2]);
-  await pressButton(page, SAVE);
+  await pressExactButton(page, SAVE);
   await goOnline(page);
 
   await waitForUpToDate(page);
@@ -116,15 +116,15 @@ test("unsaved edits survive a restart, and leaving asks before it discards them"
   const page = await openDevice(technician);
   await openPlan(page, t);
   await drawLine(page);
-  await pressButton(page, "Back");
-  await pressButton(page, "Keep editing");
+  await pressExactButton(page, "Back");
+  await pressExactButton(page, "Keep editing");
 
   await page.reload();
   await openPlan(page, t);
 
   await expect(page.getByRole("button", { name: SAVE })).toBeEnabled();
-  await pressButton(page, "Back");
-  await pressButton(page, t("forms.discard"));
+  await pressExactButton(page, "Back");
+  await pressExactButton(page, t("forms.discard"));
   await expect(page.getByRole("button", { name: /Basement/ })).not.toContainText("Unsaved");
 });
 
@@ -140,7 +140,7 @@ test("in Arabic, a tap after zooming and panning selects the marker under it", a
   const page = await openDevice(safetyManager, { language: "ar" });
   await openPlan(page, t);
   const { width } = await getCanvas(page).locator("img").boundingBox();
-  await pressButton(page, t("attachments.zoomIn"));
+  await pressExactButton(page, t("attachments.zoomIn"));
   await expect
     .poll(async () => (await getCanvas(page).locator("img").boundingBox()).width)
     .toBeCloseTo(width * 2, 0);
@@ -161,20 +161,20 @@ test("an added plan keeps 4096 pixels, and the office can delete it", async ({
 }) => {
   const page = await openDevice(admin);
   await openSitePlans(page, t);
-  await pressButton(page, "Add floor plan");
+  await pressExactButton(page, "Add floor plan");
   await page.getByRole("textbox", { name: "Name" }).fill("Roof");
   await pickFile(page, "Gallery", await createRotatedPhoto(page, { width: 5000, height: 1250 }));
   await expect(page.getByRole("img", { name: "Image of the plan" })).toBeVisible();
 
-  await pressButton(page, "Save");
+  await pressExactButton(page, "Save");
 
   await expect(page.getByRole("heading", { name: "Roof" })).toBeVisible();
   await expect
     .poll(() => pullRows(admin, "floor_plans"))
     .toContainEqual(expect.objectContaining({ image_width: 1024, image_height: 4096 }));
-  await pressButton(page, "Edit plan details");
-  await pressButton(page, "Delete floor plan");
-  await pressButton(page, "Delete");
+  await pressExactButton(page, "Edit plan details");
+  await pressExactButton(page, "Delete floor plan");
+  await pressExactButton(page, "Delete");
   await expect(page.getByRole("button", { name: /Basement/ })).toBeVisible();
   await expect.poll(() => pullRows(admin, "floor_plans")).toHaveLength(1);
 });

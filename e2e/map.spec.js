@@ -1,5 +1,13 @@
-import { expect, pullRows, test, waitForUpToDate } from "./support";
-import { createSiteWithUnits, getHeading, openTab, pressButton } from "./support/scan";
+import {
+  expect,
+  getHeading,
+  openTab,
+  pressButton,
+  pullRows,
+  test,
+  waitForUpToDate,
+} from "./support";
+import { createSiteWithUnits } from "./support/scan";
 
 test("a cluster opens into pins, and a pin into the site's card", async ({
   admin,

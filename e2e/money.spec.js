@@ -5,6 +5,7 @@ import {
   createUniqueEmail,
   expect,
   extractPdfText,
+  getButton,
   getSyncBadge,
   goOffline,
   goOnline,
@@ -26,15 +27,15 @@ import {
   startRepair,
   submitPayment,
 } from "./support/money";
-import { getVisibleButton, signAndClose } from "./support/signing";
+import { signAndClose } from "./support/signing";
 
 async function addTwoGauges(page, t) {
   await addPart(page, t);
-  await getVisibleButton(page, "More: Pressure gauge").click();
+  await getButton(page, "More: Pressure gauge").click();
 }
 
 async function readPdfText(page) {
-  await getVisibleButton(page, "Open PDF").click();
+  await getButton(page, "Open PDF").click();
   return extractPdfText(await readOpenPdf(page));
 }
 
@@ -54,10 +55,10 @@ for (const connectivity of ["online", "offline"]) {
 
     await openPartsTab(page, t);
     await addTwoGauges(page, t);
-    await getVisibleButton(page, "Labour").click();
-    await getVisibleButton(page, "Add time").click();
+    await getButton(page, "Labour").click();
+    await getButton(page, "Add time").click();
     await page.getByRole("textbox", { name: "Minutes worked" }).fill("60");
-    await getVisibleButton(page, "Save").click();
+    await getButton(page, "Save").click();
     await page.getByRole("tab", { name: "Parts" }).click();
 
     await expectKeyValue(page, "Net", "€70.00");
@@ -80,9 +81,9 @@ for (const connectivity of ["online", "offline"]) {
     const page = await openDevice(technician);
     if (isOffline) await goOffline(page);
     await openPartsTab(page, t);
-    await getVisibleButton(page, "Collect payment").click();
+    await getButton(page, "Collect payment").click();
     await signAndClose(page, t);
-    await getVisibleButton(page, "Collect payment").click();
+    await getButton(page, "Collect payment").click();
     await expect(page.getByRole("textbox", { name: "Amount" })).toHaveValue("85.40");
 
     await submitPayment(page, t, "50.00");
@@ -92,8 +93,8 @@ for (const connectivity of ["online", "offline"]) {
     expect(receiptText).toMatch(/Outstanding\s+€35\.40/);
     if (isOffline) expect(receiptText).toContain("Number pending");
 
-    await getVisibleButton(page, "Done").click();
-    await getVisibleButton(page, "Collect payment").click();
+    await getButton(page, "Done").click();
+    await getButton(page, "Collect payment").click();
     await submitPayment(page, t, "40.00");
     await expect(page.getByText("That is more than the €35.40 still to pay.")).toBeVisible();
 
@@ -124,7 +125,7 @@ test("a price that changes while the technician is offline does not change the i
 
   await openPartsTab(page, t);
   await addTwoGauges(page, t);
-  await getVisibleButton(page, "Sign & close").click();
+  await getButton(page, "Sign & close").click();
   await signAndClose(page, t);
   await goOnline(page);
   await waitForUpToDate(page);
@@ -151,7 +152,7 @@ for (const { currency, total, typedAmount, outstanding } of [
     await expectKeyValue(page, "Total", total);
     await signRepair(admin, repair);
     await expect(getVisibleText(page, "Unpaid")).toBeVisible();
-    await getVisibleButton(page, "Collect payment").click();
+    await getButton(page, "Collect payment").click();
     await submitPayment(page, t, typedAmount);
 
     await expect(getVisibleText(page, `${outstanding} still to pay`)).toBeVisible();
@@ -175,8 +176,8 @@ test("of two offline payments of 50.00, the office settles the refused one", asy
     await goOffline(page);
     await openFromMore(page, t, "navigation.reportsAndInvoices");
     await page.getByRole("tab", { name: "Invoices" }).click();
-    await getVisibleButton(page, "Harbour Hotel").click();
-    await getVisibleButton(page, "Collect payment").click();
+    await getButton(page, "Harbour Hotel").click();
+    await getButton(page, "Collect payment").click();
     await submitPayment(page, t, "50");
     await expect(getVisibleText(page, "€50.00 received")).toBeVisible();
   }
@@ -190,8 +191,8 @@ test("of two offline payments of 50.00, the office settles the refused one", asy
   const officePage = await openDevice(admin);
   await openFromMore(officePage, t, "navigation.needsAttention");
   await expect(getVisibleText(officePage, "€50.00 · Cash")).toBeVisible();
-  await getVisibleButton(officePage, "Record €35.40").click();
-  await getVisibleButton(officePage, "Confirm").click();
+  await getButton(officePage, "Record €35.40").click();
+  await getButton(officePage, "Confirm").click();
   await expect(getVisibleText(officePage, "Nothing needs attention")).toBeVisible();
   await waitForUpToDate(officePage);
   expect(await pullRows(admin, "invoices")).toMatchObject([{ status: "paid" }]);
@@ -212,12 +213,12 @@ test("parts of two technicians are ordered, approved and delivered out of stock"
 
   await Promise.all(pages.map((page) => addPart(page, t)));
   await expectKeyValue(pages[0], "Total", "€85.40");
-  await getVisibleButton(pages[0], "Submit order").click();
+  await getButton(pages[0], "Submit order").click();
   const officePage = await openDevice(admin);
   await openFromMore(officePage, t, "navigation.orders");
-  await getVisibleButton(officePage, "Pressure gauge").click();
-  await getVisibleButton(officePage, "Approve order").click();
-  await getVisibleButton(officePage, "Mark as delivered").click();
+  await getButton(officePage, "Pressure gauge").click();
+  await getButton(officePage, "Approve order").click();
+  await getButton(officePage, "Mark as delivered").click();
   await officePage.getByRole("dialog").getByRole("button", { name: "Mark as delivered" }).click();
 
   await expect(getVisibleText(pages[1], "PG-23 · €15.00 · 36 in stock")).toBeVisible();
@@ -236,18 +237,18 @@ test("an invoice whose e-mail fails is sent again from Needs attention", async (
   const page = await openDevice(admin);
   await page.getByRole("tab", { name: "Reports" }).click();
   await page.getByRole("tab", { name: "Invoices" }).click();
-  await getVisibleButton(page, "€48.80").click();
-  await getVisibleButton(page, "Send by e-mail").click();
+  await getButton(page, "€48.80").click();
+  await getButton(page, "Send by e-mail").click();
   await page.getByRole("button", { name: "Send", exact: true }).click();
   await expect(getVisibleText(page, t("documents.sendStates.failed"))).toBeVisible({
     timeout: 45_000,
   });
-  await getVisibleButton(page, "Back").click();
+  await getButton(page, "Back").click();
 
   await openFromMore(page, t, "navigation.needsAttention");
-  await getVisibleButton(page, "Send again").click();
-  await getVisibleButton(page, `Remove ${site.contact_email}`).click();
-  await getVisibleButton(page, "Add a recipient").click();
+  await getButton(page, "Send again").click();
+  await getButton(page, `Remove ${site.contact_email}`).click();
+  await getButton(page, "Add a recipient").click();
   await page.getByRole("textbox", { name: "Recipient's e-mail address" }).fill(correctedAddress);
   await page.getByRole("button", { name: "Send", exact: true }).click();
 

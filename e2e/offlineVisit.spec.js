@@ -10,7 +10,7 @@ import {
   test,
   waitForUpToDate,
 } from "./support";
-import { pickFile, pressButton } from "./support/attachments";
+import { pickFile, pressExactButton } from "./support/attachments";
 import {
   CHECKLIST_ITEMS,
   createRotatedPhoto,
@@ -80,7 +80,7 @@ test("80 units inspected and signed offline, across a restart, reach a second de
   await page.reload();
   await openStop(page, t);
   await inspectUnits(page, UNIT_COUNT / 2, UNIT_COUNT);
-  await pressButton(page, "Sign & close");
+  await pressExactButton(page, "Sign & close");
   await signAndClose(page, t);
   await expect(getSyncBadge(page)).toContainText("pending");
   await goOnline(page);
@@ -108,6 +108,6 @@ test("80 units inspected and signed offline, across a restart, reach a second de
     await openUnit(secondPage, getCode(index));
     await expect(secondPage.getByRole("group").getByText("Yes", { exact: true })).toHaveCount(2);
     await expect(secondPage.getByRole("group").locator("img")).toBeVisible();
-    await pressButton(secondPage, "Back");
+    await pressExactButton(secondPage, "Back");
   }
 });

@@ -1,12 +1,17 @@
-import { expect, goOffline, goOnline, pickDate, pullRows, test, waitForUpToDate } from "./support";
+import {
+  expect,
+  getButton,
+  goOffline,
+  goOnline,
+  pickDate,
+  pullRows,
+  test,
+  waitForUpToDate,
+} from "./support";
 import { createDueSite, createRound, getDate, skipStops } from "./support/rounds";
 
 const HOTEL = { name: "Harbour Hotel", lat: 45.46, lng: 9.19 };
 const DEPOT = { name: "Mill Lane Depot", lat: 45.5, lng: 9.19 };
-
-function getButton(page, name) {
-  return page.getByRole("button", { name }).filter({ visible: true }).last();
-}
 
 async function openRoundsTab(page) {
   await page.getByRole("tab", { name: "Rounds" }).click();

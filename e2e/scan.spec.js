@@ -1,9 +1,12 @@
 import {
   expect,
+  getHeading,
   goOffline,
   goOnline,
   insertRow,
+  openTab,
   presentNfcTag,
+  pressButton,
   pullRows,
   readOpenPdf,
   test,
@@ -16,7 +19,7 @@ import {
   showQrCode,
 } from "./support/camera";
 import { createStop, openStop } from "./support/interventions";
-import { createSiteWithUnits, getHeading, openTab, pressButton, submitCode } from "./support/scan";
+import { createSiteWithUnits, submitCode } from "./support/scan";
 
 const WITH_CAMERA = { permissions: ["camera"] };
 

@@ -6,6 +6,7 @@ import {
   createUniqueEmail,
   expect,
   extractPdfText,
+  getButton,
   goOffline,
   goOnline,
   pullRows,
@@ -14,13 +15,7 @@ import {
   waitForUpToDate,
 } from "./support";
 import { getDate } from "./support/rounds";
-import {
-  createCompletedVisit,
-  createJpeg,
-  getVisibleButton,
-  openSignature,
-  signAndClose,
-} from "./support/signing";
+import { createCompletedVisit, createJpeg, openSignature, signAndClose } from "./support/signing";
 
 async function receivePdf(mailSink, address) {
   const { attachments } = await mailSink.waitForMessage({ to: address });
@@ -70,8 +65,8 @@ test("acceptance check 6: signing closes the visit, moves the deadline and mails
   expect(await getStatus(admin)).toBe("closed");
   expect(await pullRows(admin, "equipment")).toMatchObject([{ next_due: getDate(180) }]);
 
-  await getVisibleButton(page, "Back").click();
-  await getVisibleButton(page, "Powder 6 kg").click();
+  await getButton(page, "Back").click();
+  await getButton(page, "Powder 6 kg").click();
   await expect(page.getByText("Seal and safety pin intact")).toBeVisible();
   await expect(page.getByRole("radio", { disabled: false })).toHaveCount(0);
   await expect(page.getByRole("textbox").and(page.locator(":read-write"))).toHaveCount(0);
@@ -91,14 +86,14 @@ test("a visit signed offline is invoiced and mailed after reconnecting", async (
   await openSignature(page, t);
   await signAndClose(page, t);
   await expect(page.getByText("Number pending")).toBeVisible();
-  await getVisibleButton(page, /^Report/).click();
-  await getVisibleButton(page, "Open PDF").click();
+  await getButton(page, /^Report/).click();
+  await getButton(page, "Open PDF").click();
   const offlinePdf = await readOpenPdf(page);
 
   await goOnline(page);
 
   expect((await receivePdf(mailSink, address)).equals(offlinePdf)).toBe(true);
-  await expect(getVisibleButton(page, "Invoice for €85.40")).toContainText(/\d{4}-0001/);
+  await expect(getButton(page, "Invoice for €85.40")).toContainText(/\d{4}-0001/);
   await waitForUpToDate(page);
 });
 
@@ -113,7 +108,7 @@ test("leaving the signature returns the visit to in progress", async ({
   await openSignature(page, t);
   await expect.poll(() => getStatus(admin)).toBe("awaiting_signature");
 
-  await getVisibleButton(page, "Back").click();
+  await getButton(page, "Back").click();
 
   await expect.poll(() => getStatus(admin)).toBe("in_progress");
 });
@@ -130,14 +125,14 @@ test("a refused mail shows as failed and is sent again to another address", asyn
   const page = await openDevice(technician);
   await openSignature(page, t);
   await signAndClose(page, t);
-  await getVisibleButton(page, /^Report/).click();
+  await getButton(page, /^Report/).click();
   await expect(page.getByText("The address was refused.")).toBeVisible({ timeout: 30_000 });
 
-  await getVisibleButton(page, "Send again").click();
-  await getVisibleButton(page, `Remove ${refusedAddress}`).click();
-  await getVisibleButton(page, "Add a recipient").click();
+  await getButton(page, "Send again").click();
+  await getButton(page, `Remove ${refusedAddress}`).click();
+  await getButton(page, "Add a recipient").click();
   await page.getByLabel("Recipient's e-mail address").fill(address);
-  await getVisibleButton(page, /^Send$/).click();
+  await getButton(page, /^Send$/).click();
 
   expect(extractPdfText(await receivePdf(mailSink, address))).toContain("Harbour Hotel");
 });
@@ -158,15 +153,15 @@ test("a report of 80 units and 20 photos, signed offline, is complete", async ({
   );
   const page = await openDevice(technician);
   await openSignature(page, t);
-  await getVisibleButton(page, "Maintenance report").click();
+  await getButton(page, "Maintenance report").click();
   await expect(page.frameLocator("iframe").locator("img.photo")).toHaveCount(20);
-  await getVisibleButton(page, /^Close$/).click();
+  await getButton(page, /^Close$/).click();
   await goOffline(page);
 
   await signAndClose(page, t, "Łukasz Иванов 王伟 محمد");
 
-  await getVisibleButton(page, /^Report/).click();
-  await getVisibleButton(page, "Open PDF").click();
+  await getButton(page, /^Report/).click();
+  await getButton(page, "Open PDF").click();
   const pdf = await readOpenPdf(page);
   writeFileSync(test.info().outputPath("report.pdf"), pdf);
   const text = extractPdfText(pdf).normalize("NFKC");

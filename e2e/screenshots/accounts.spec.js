@@ -9,6 +9,7 @@ import {
   getSyncBadge,
   goOffline,
   goOnline,
+  pressButton,
   test,
 } from "../support";
 import {
@@ -22,10 +23,6 @@ import {
 } from "../support/accounts";
 
 const LONG_NAME = "Maximiliana Featherstonehaugh-Wolfeschlegelstein";
-
-function pressButton(page, name) {
-  return page.getByRole("button", { name }).last().click();
-}
 
 /** A toast covers the header of the next screenshot. */
 async function waitForToastToClose(page, message) {

@@ -4,14 +4,14 @@ import {
   MANUAL,
   openAttachmentsTab,
   pickFile,
-  pressButton,
+  pressExactButton,
 } from "../support/attachments";
 import { createRotatedPhoto, createStop } from "../support/interventions";
 
 test("the attachments of an intervention", async ({ admin, technician, openDevice, t }) => {
   await createStop(admin, [technician]);
   const page = await openDevice(technician, { permissions: ["camera", "microphone"] });
-  const goBack = () => pressButton(page, t("common.back"));
+  const goBack = () => pressExactButton(page, t("common.back"));
   const pickDocument = (file) => pickFile(page, t("attachments.kinds.document"), file);
   await openAttachmentsTab(page, t);
   await page.getByText(t("attachments.emptyTitle")).waitFor();
@@ -26,7 +26,7 @@ test("the attachments of an intervention", async ({ admin, technician, openDevic
   await page.getByText("Pump noise.wav").scrollIntoViewIfNeeded();
   await captureScreen(page, "attachments-offline");
 
-  await pressButton(page, t("attachments.photoNumber", { number: 1 }));
+  await pressExactButton(page, t("attachments.photoNumber", { number: 1 }));
   await page.getByRole("img", { name: photo.name }).locator("img").waitFor();
   await captureScreen(page, "attachments-photo");
   await goBack();
@@ -42,12 +42,12 @@ test("the attachments of an intervention", async ({ admin, technician, openDevic
   await expect(page.getByRole("alert")).toBeVisible();
   await captureScreen(page, "attachments-refused");
 
-  await pressButton(page, t("attachments.recordVideo"));
+  await pressExactButton(page, t("attachments.recordVideo"));
   await expect(page.getByRole("button", { name: t("attachments.startRecording") })).toBeEnabled();
   await captureScreen(page, "attachments-video-recorder");
   await goBack();
-  await pressButton(page, t("attachments.recordAudio"));
-  await pressButton(page, t("attachments.startRecording"));
+  await pressExactButton(page, t("attachments.recordAudio"));
+  await pressExactButton(page, t("attachments.startRecording"));
   await expect(page.getByText(t("attachments.recording"), { exact: true })).toBeVisible();
   await captureScreen(page, "attachments-audio-recorder");
 });

@@ -1,9 +1,9 @@
 import { writeFileSync } from "node:fs";
 
-import { captureScreen, expect, insertRow, readOpenPdf, test } from "../support";
+import { captureScreen, expect, getButton, insertRow, readOpenPdf, test } from "../support";
 import { createMonitoredSite, openRegister } from "../support/deadlines";
 import { getDate } from "../support/rounds";
-import { createCompletedVisit, getVisibleButton } from "../support/signing";
+import { createCompletedVisit } from "../support/signing";
 import { recordPressureCheck } from "../support/sites";
 
 const LONG_SUFFIX = " and International Conference Centre, East Wing";
@@ -60,7 +60,7 @@ test("empty states", async ({ safetyManager, openDevice, t }) => {
   const page = await openDevice(safetyManager);
   await captureAt(page, page.getByText(t("deadlines.emptyTitle")), "deadlines-empty");
   await page.getByRole("tab", { name: t("navigation.more") }).click();
-  await getVisibleButton(page, t("navigation.defects")).click();
+  await getButton(page, t("navigation.defects")).click();
   await captureAt(page, page.getByText(t("defects.open.emptyTitle")), "defects-empty");
 });
 
@@ -77,14 +77,14 @@ test("safety manager", async ({
   await expect(page.getByText("HR-007")).toBeVisible();
   await captureScreen(page, "deadlines");
   await captureAt(page, page.getByText(t("deadlines.forecast.title")), "deadlines-forecast");
-  await getVisibleButton(page, t("deadlines.showAll", { number: 7 })).click();
-  await expect(getVisibleButton(page, t("deadlines.showAllGroups"))).toBeVisible();
+  await getButton(page, t("deadlines.showAll", { number: 7 })).click();
+  await expect(getButton(page, t("deadlines.showAllGroups"))).toBeVisible();
   await captureScreen(page, "deadlines-group");
 
   await openRegister(page, t, "Harbour Hotel");
-  await expect(getVisibleButton(page, t("documents.openPdf"))).toBeVisible();
+  await expect(getButton(page, t("documents.openPdf"))).toBeVisible();
   await captureScreen(page, "register");
-  await getVisibleButton(page, t("documents.openPdf")).click();
+  await getButton(page, t("documents.openPdf")).click();
   writeFileSync(testInfo.outputPath("register.pdf"), await readOpenPdf(page));
 });
 
@@ -92,28 +92,28 @@ test("office", async ({ admin, technician, openDevice, t, hasLongText }) => {
   await createEquipment({ admin, technician, hasLongText });
   const page = await openDevice(admin);
   await page.getByRole("tab", { name: t("navigation.more") }).click();
-  await getVisibleButton(page, t("navigation.defects")).click();
-  await expect(getVisibleButton(page, "Lost pressure")).toBeVisible();
+  await getButton(page, t("navigation.defects")).click();
+  await expect(getButton(page, "Lost pressure")).toBeVisible();
   await captureScreen(page, "defects");
-  await getVisibleButton(page, "Lost pressure").click();
+  await getButton(page, "Lost pressure").click();
   await captureAt(page, page.getByText(t("defects.startRepair")), "defect-detail");
-  await getVisibleButton(page, "EQ-0042").click();
-  await expect(getVisibleButton(page, t("defects.raise"))).toBeVisible();
+  await getButton(page, "EQ-0042").click();
+  await expect(getButton(page, t("defects.raise"))).toBeVisible();
   await captureScreen(page, "equipment-defects");
   await expect(page.getByText(t("readingTrends.title"))).toBeVisible();
   await captureAt(page, page.getByText(t("furtherDeadlines.title")), "equipment-trends");
-  await getVisibleButton(page, "Overhaul").click();
+  await getButton(page, "Overhaul").click();
   await captureAt(page, page.getByText(t("furtherDeadlines.delete")), "deadline-form");
-  await getVisibleButton(page, t("common.back")).click();
-  await getVisibleButton(page, t("defects.raise")).click();
+  await getButton(page, t("common.back")).click();
+  await getButton(page, t("defects.raise")).click();
   await captureAt(page, page.getByText(t("defects.submit")), "raise-defect");
 });
 
 test("starter checklists", async ({ admin, openDevice, t }) => {
   const page = await openDevice(admin);
   await page.getByRole("tab", { name: t("navigation.more") }).click();
-  await getVisibleButton(page, t("navigation.checklists")).click();
-  await getVisibleButton(page, t("starterChecklists.open")).click();
+  await getButton(page, t("navigation.checklists")).click();
+  await getButton(page, t("starterChecklists.open")).click();
   await page.getByRole("checkbox").first().click();
   await captureScreen(page, "starter-checklists");
 });
@@ -128,9 +128,9 @@ test("visit", async ({ admin, technician, openDevice, t }) => {
     next_due: getDate(4),
   });
   const page = await openDevice(technician);
-  await getVisibleButton(page, t("rounds.stop.continue")).click();
+  await getButton(page, t("rounds.stop.continue")).click();
   await expect(page.getByText(t("defects.openAtSite", { number: 1 }))).toBeVisible();
   await captureScreen(page, "intervention-site-defects");
-  await getVisibleButton(page, "22-88100").click();
+  await getButton(page, "22-88100").click();
   await captureAt(page, page.getByText("Bracket loose"), "inspection-defects-deadlines");
 });

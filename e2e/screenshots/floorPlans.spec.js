@@ -1,5 +1,5 @@
 import { captureScreen, expect, test } from "../support";
-import { pickFile, pressButton } from "../support/attachments";
+import { pickFile, pressExactButton } from "../support/attachments";
 import {
   createPlanImage,
   dragOnPlan,
@@ -44,23 +44,23 @@ test("a floor plan", async ({ browser, admin, technician, openDevice, t }) => {
     placed_markers: placeUnits(units, (index) => POSITIONS[index]),
   });
   const page = await openDevice(technician);
-  const goBack = () => pressButton(page, t("common.back"));
+  const goBack = () => pressExactButton(page, t("common.back"));
   await openPlan(page, t);
-  await pressButton(page, t("plans.tools.draw"));
+  await pressExactButton(page, t("plans.tools.draw"));
   await dragOnPlan(page, LOOP);
-  await pressButton(page, t("plans.tools.pan"));
+  await pressExactButton(page, t("plans.tools.pan"));
   await tapPlan(page, POSITIONS[0]);
   await captureScreen(page, "plans-editor");
 
   await saveRevision(admin, plan, {});
-  await pressButton(page, t("plans.save"));
+  await pressExactButton(page, t("plans.save"));
   await expect(
     page.getByText(t("errors.plan_conflict", { user_name: admin.name, revision: 4 })),
   ).toBeVisible();
   await captureScreen(page, "plans-conflict");
-  await pressButton(page, t("plans.dismiss"));
+  await pressExactButton(page, t("plans.dismiss"));
 
-  await pressButton(page, t("plans.history"));
+  await pressExactButton(page, t("plans.history"));
   const secondRevision = page.getByText(t("plans.revision", { revision: 2 }), { exact: true });
   await secondRevision.waitFor();
   await captureScreen(page, "plans-history");
@@ -75,7 +75,7 @@ test("a floor plan", async ({ browser, admin, technician, openDevice, t }) => {
   await goBack();
   await goBack();
   await captureScreen(page, "plans-of-site");
-  await pressButton(page, t("plans.add"));
+  await pressExactButton(page, t("plans.add"));
   await pickFile(page, t("attachments.library"), await createPlanImage(browser));
   await page.getByRole("img", { name: t("plans.image") }).waitFor();
   await captureScreen(page, "plans-form");
@@ -95,8 +95,8 @@ test("a floor plan with 500 markers", async ({ browser, admin, safetyManager, op
   await openPlan(page, t);
   await captureScreen(page, "plans-500-markers");
 
-  await pressButton(page, t("attachments.zoomIn"));
-  await pressButton(page, t("attachments.zoomIn"));
+  await pressExactButton(page, t("attachments.zoomIn"));
+  await pressExactButton(page, t("attachments.zoomIn"));
   await expect(getCanvas(page).getByText("292")).toBeInViewport();
   await expect(getCanvas(page).getByText("286", { exact: true })).not.toBeInViewport();
   await captureScreen(page, "plans-500-markers-zoomed");

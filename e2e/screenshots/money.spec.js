@@ -6,6 +6,7 @@ import { buildPricedPart } from "../../mobile/src/domain/orders";
 import {
   captureScreen,
   expect,
+  getButton,
   goOffline,
   insertRow,
   pullRows,
@@ -26,7 +27,7 @@ import {
   startRepair,
   submitPayment,
 } from "../support/money";
-import { createJpeg, getVisibleButton, setLetterhead } from "../support/signing";
+import { createJpeg, setLetterhead } from "../support/signing";
 
 const LONG_SUFFIX = " with stainless steel bracket and fixing kit";
 const OTHER_PARTS = [
@@ -42,14 +43,14 @@ function createParts(admin, hasLongText, parts = [GAUGE, ...OTHER_PARTS]) {
   );
 }
 
-async function captureWithText(page, text, name) {
+async function captureScrolledToText(page, text, name) {
   const element = page.getByText(text).filter({ visible: true }).last();
   await element.scrollIntoViewIfNeeded();
   await captureScreen(page, `money-${name}`);
 }
 
 function goBack(page, t) {
-  return getVisibleButton(page, t("common.back")).click();
+  return getButton(page, t("common.back")).click();
 }
 
 async function openInvoices(page, t) {
@@ -62,56 +63,60 @@ test("estimating and collecting", async ({ admin, technician, openDevice, t, has
   const repair = await startRepair(admin, [technician]);
   const page = await openDevice(technician);
   await openPartsTab(page, t);
-  await captureWithText(page, t("parts.noLinesTitle"), "parts-tab-empty");
+  await captureScrolledToText(page, t("parts.noLinesTitle"), "parts-tab-empty");
   await page.getByRole("searchbox").fill("s");
-  await captureWithText(page, "Hose", "parts-tab-search");
-  await getVisibleButton(page, t("parts.hideList")).click();
+  await captureScrolledToText(page, "Hose", "parts-tab-search");
+  await getButton(page, t("parts.hideList")).click();
 
   repair.partLines = await addPartLines(technician, repair.interventionId, [gauge]);
-  await captureWithText(page, "PG-23", "parts-tab");
-  await getVisibleButton(page, "PG-23").click();
-  await captureWithText(page, t("parts.chargeLine"), "part-line");
-  await getVisibleButton(page, t("common.close")).click();
-  await getVisibleButton(page, t("orders.submit")).click();
-  await captureWithText(page, `2 × ${gauge.name}`, "parts-tab-ordered");
+  await captureScrolledToText(page, "PG-23", "parts-tab");
+  await getButton(page, "PG-23").click();
+  await captureScrolledToText(page, t("parts.chargeLine"), "part-line");
+  await getButton(page, t("common.close")).click();
+  await getButton(page, t("orders.submit")).click();
+  await captureScrolledToText(page, `2 × ${gauge.name}`, "parts-tab-ordered");
 
   const invoiceId = await signRepair(technician, repair);
   await pushEntries(technician, [buildCollectionEntry(repair, invoiceId, { amount_minor: 5000 })]);
-  await captureWithText(page, t("invoices.statuses.partly_paid"), "parts-tab-closed");
+  await captureScrolledToText(page, t("invoices.statuses.partly_paid"), "parts-tab-closed");
   await goOffline(page);
-  await getVisibleButton(page, t("collections.collect")).click();
+  await getButton(page, t("collections.collect")).click();
   await submitPayment(page, t, "40.00");
-  await captureWithText(page, t("invoices.outstanding"), "collect-refused");
+  await captureScrolledToText(page, t("invoices.outstanding"), "collect-refused");
   await submitPayment(page, t, "35.40");
-  await captureWithText(page, t("collections.sendReceipt"), "collect-success");
+  await captureScrolledToText(page, t("collections.sendReceipt"), "collect-success");
 });
 
 test("the catalogue and orders", async ({ admin, openDevice, t, hasLongText }) => {
   const page = await openDevice(admin);
   await openFromMore(page, t, "navigation.parts");
-  await captureWithText(page, t("parts.emptyTitle"), "parts-empty");
+  await captureScrolledToText(page, t("parts.emptyTitle"), "parts-empty");
   const [gauge, hose] = await createParts(admin, hasLongText);
-  await captureWithText(page, "SP-06", "parts");
-  await getVisibleButton(page, "PG-23").click();
+  await captureScrolledToText(page, "SP-06", "parts");
+  await getButton(page, "PG-23").click();
   await page.getByRole("textbox", { name: t("parts.code") }).fill("hs-20");
-  await getVisibleButton(page, t("common.save")).click();
-  await captureWithText(page, t("errors.duplicate_part_code", { owner_name: hose.name }), "part");
+  await getButton(page, t("common.save")).click();
+  await captureScrolledToText(
+    page,
+    t("errors.duplicate_part_code", { owner_name: hose.name }),
+    "part",
+  );
   await goBack(page, t);
-  await getVisibleButton(page, t("forms.discard")).click();
+  await getButton(page, t("forms.discard")).click();
   await goBack(page, t);
 
   await openFromMore(page, t, "navigation.orders");
-  await captureWithText(page, t("orders.emptyTitle"), "orders-empty");
-  await getVisibleButton(page, t("orders.add")).click();
+  await captureScrolledToText(page, t("orders.emptyTitle"), "orders-empty");
+  await getButton(page, t("orders.add")).click();
   await addPart(page, t, gauge.name);
   await addPart(page, t, hose.name);
-  await captureWithText(page, t("orders.totalBeforeTax"), "order-form");
-  await getVisibleButton(page, t("orders.submit")).click();
-  await captureWithText(page, t("orders.actions.approved"), "order");
+  await captureScrolledToText(page, t("orders.totalBeforeTax"), "order-form");
+  await getButton(page, t("orders.submit")).click();
+  await captureScrolledToText(page, t("orders.actions.approved"), "order");
   await goBack(page, t);
   const draft = { lines: [buildPricedPart(hose, 3)], status: "draft", created_at: new Date() };
   await insertRow(admin, "part_orders", draft);
-  await captureWithText(page, "267", "orders");
+  await captureScrolledToText(page, "267", "orders");
 });
 
 test("invoices and the day's takings", async ({
@@ -124,7 +129,7 @@ test("invoices and the day's takings", async ({
   const [gauge, hose] = await createParts(admin, hasLongText);
   const page = await openDevice(admin);
   await openInvoices(page, t);
-  await captureWithText(page, t("invoices.emptyTitle"), "invoices-empty");
+  await captureScrolledToText(page, t("invoices.emptyTitle"), "invoices-empty");
   for (const [name, part, collector, payment] of [
     ["Riverside Clinic", hose, null],
     ["Mill Lane Depot", gauge, admin, { amount_minor: 8540, method: "card_terminal" }],
@@ -134,39 +139,39 @@ test("invoices and the day's takings", async ({
     const invoiceId = await signRepair(technician, repair);
     if (collector) await pushEntries(collector, [buildCollectionEntry(repair, invoiceId, payment)]);
   }
-  await captureWithText(page, "35.40", "invoices");
-  await getVisibleButton(page, "Harbour Hotel").click();
-  await captureWithText(page, t("invoices.outstanding"), "invoice");
-  await captureWithText(page, t("creditNotes.issue"), "invoice-end");
-  await getVisibleButton(page, "Till 2").click();
-  await captureWithText(page, t("collections.collectedBy"), "receipt");
-  await getVisibleButton(page, t("collections.reverse")).click();
-  await captureWithText(page, t("collections.reverseMessage"), "reversal");
-  await getVisibleButton(page, t("common.close")).click();
+  await captureScrolledToText(page, "35.40", "invoices");
+  await getButton(page, "Harbour Hotel").click();
+  await captureScrolledToText(page, t("invoices.outstanding"), "invoice");
+  await captureScrolledToText(page, t("creditNotes.issue"), "invoice-end");
+  await getButton(page, "Till 2").click();
+  await captureScrolledToText(page, t("collections.collectedBy"), "receipt");
+  await getButton(page, t("collections.reverse")).click();
+  await captureScrolledToText(page, t("collections.reverseMessage"), "reversal");
+  await getButton(page, t("common.close")).click();
   await goBack(page, t);
-  await getVisibleButton(page, t("creditNotes.issue")).click();
+  await getButton(page, t("creditNotes.issue")).click();
   await page.getByRole("radio", { name: t("creditNotes.scopes.part") }).click();
-  await getVisibleButton(page, t("common.increase", { label: gauge.name })).click();
+  await getButton(page, t("common.increase", { label: gauge.name })).click();
   await page.getByRole("textbox", { name: t("creditNotes.reason") }).fill("Under warranty");
-  await captureWithText(page, t("creditNotes.scope"), "credit-note-form");
-  await getVisibleButton(page, t("creditNotes.issue")).click();
-  await captureWithText(page, "CN-", "credit-note");
+  await captureScrolledToText(page, t("creditNotes.scope"), "credit-note-form");
+  await getButton(page, t("creditNotes.issue")).click();
+  await captureScrolledToText(page, "CN-", "credit-note");
 
   await page.reload();
   await openFromMore(page, t, "navigation.dailyCollections");
-  await captureWithText(page, "135.40", "daily-collections");
-  await getVisibleButton(page, t("dailyCollections.previousDay")).click();
-  await captureWithText(page, t("dailyCollections.emptyTitle"), "daily-collections-empty");
+  await captureScrolledToText(page, "135.40", "daily-collections");
+  await getButton(page, t("dailyCollections.previousDay")).click();
+  await captureScrolledToText(page, t("dailyCollections.emptyTitle"), "daily-collections-empty");
   await goBack(page, t);
   await openFromMore(page, t, "navigation.accountingExport");
   await page.getByRole("radio", { name: "CSV" }).click();
-  await captureWithText(page, t("accounting.table"), "export");
+  await captureScrolledToText(page, t("accounting.table"), "export");
 });
 
 test("needs attention", async ({ admin, technician, openDevice, t, hasLongText }) => {
   const page = await openDevice(admin);
   await openFromMore(page, t, "navigation.needsAttention");
-  await captureWithText(page, t("attention.empty.open.title"), "attention-empty");
+  await captureScrolledToText(page, t("attention.empty.open.title"), "attention-empty");
 
   const [gauge, hose] = await createParts(admin, hasLongText);
   const repair = await startRepair(admin, [technician], { parts: [gauge] });
@@ -178,17 +183,21 @@ test("needs attention", async ({ admin, technician, openDevice, t, hasLongText }
   await pushUnacceptedEntry(technician, buildSigningEntry(admin.session.organisation, repair));
   await pushUnacceptedEntry(technician, { table: "part_lines", payload: hoseLine });
 
-  await captureWithText(page, t("attention.refusals.collection_exceeds_outstanding"), "attention");
-  await getVisibleButton(page, t("attention.bill")).click();
-  await captureWithText(page, t("attention.billMessage"), "attention-settle");
-  await getVisibleButton(page, t("common.confirm")).click();
+  await captureScrolledToText(
+    page,
+    t("attention.refusals.collection_exceeds_outstanding"),
+    "attention",
+  );
+  await getButton(page, t("attention.bill")).click();
+  await captureScrolledToText(page, t("attention.billMessage"), "attention-settle");
+  await getButton(page, t("common.confirm")).click();
   await expect(page.getByText(t("attention.billMessage"))).toBeHidden();
-  await captureWithText(page, t("attention.openSecondReport"), "attention-signature");
-  await captureWithText(page, t("attention.startFollowUp"), "attention-refused");
+  await captureScrolledToText(page, t("attention.openSecondReport"), "attention-signature");
+  await captureScrolledToText(page, t("attention.startFollowUp"), "attention-refused");
   await page.getByRole("tab", { name: t("attention.tabs.settled") }).click();
-  await captureWithText(page, t("attention.billNote"), "attention-settled");
+  await captureScrolledToText(page, t("attention.billNote"), "attention-settled");
   await goBack(page, t);
-  await captureWithText(page, t("navigation.needsAttention"), "attention-count");
+  await captureScrolledToText(page, t("navigation.needsAttention"), "attention-count");
 });
 
 for (const lineCount of [1, 100]) {
@@ -199,7 +208,7 @@ for (const lineCount of [1, 100]) {
     const directory = path.join(ROOT_DIRECTORY, "artifacts/screenshots", variantName);
     mkdirSync(directory, { recursive: true });
     async function savePdf(page, name) {
-      await getVisibleButton(page, t("documents.openPdf")).click();
+      await getButton(page, t("documents.openPdf")).click();
       writeFileSync(path.join(directory, `${name}-${lineCount}.pdf`), await readOpenPdf(page));
     }
 
@@ -226,15 +235,15 @@ for (const lineCount of [1, 100]) {
     const page = await openDevice(admin);
     await openInvoices(page, t);
     await expect(page.getByText(t("invoices.statuses.partly_paid"))).toHaveCount(2);
-    await getVisibleButton(page, "Harbour Hotel").click();
+    await getButton(page, "Harbour Hotel").click();
     await savePdf(page, "invoice");
-    await getVisibleButton(page, payment.reference).click();
+    await getButton(page, payment.reference).click();
     await expect(page.getByText(t("collections.collectedBy"))).toBeVisible();
     await savePdf(page, "receipt");
     await goBack(page, t);
-    await getVisibleButton(page, t("creditNotes.issue")).click();
+    await getButton(page, t("creditNotes.issue")).click();
     await page.getByRole("textbox", { name: t("creditNotes.reason") }).fill("Under warranty");
-    await getVisibleButton(page, t("creditNotes.issue")).click();
+    await getButton(page, t("creditNotes.issue")).click();
     await expect(page.getByText("CN-").last()).toBeVisible();
     await savePdf(page, "credit-note");
   });

@@ -1,5 +1,5 @@
 import { deriveInterventionId } from "../../mobile/src/domain/derivedIds";
-import { captureScreen, expect, insertRow, test } from "../support";
+import { captureScreen, captureWithText, expect, getButton, insertRow, test } from "../support";
 import { createDueSite, createRound, getDate, skipStops } from "../support/rounds";
 
 const SITES = [
@@ -28,40 +28,31 @@ function createSites(admin, hasLongText) {
   );
 }
 
-function getButton(page, name) {
-  return page.getByRole("button", { name }).filter({ visible: true }).last();
-}
-
-async function captureWithText(page, text, name) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, `rounds-${name}`);
-}
-
 test("a technician's day", async ({ admin, technician, openDevice, t, hasLongText }) => {
   const page = await openDevice(technician, LOCATED_DEVICE);
-  await captureWithText(page, t("rounds.today.emptyTitle"), "today-empty");
+  await captureWithText(page, t("rounds.today.emptyTitle"), "rounds-today-empty");
 
   const sites = await createSites(admin, hasLongText);
   const technicians = [technician];
   await createRound(admin, { sites, technicians, date: getDate(2), name: "North side" });
   await getButton(page, t("rounds.upcoming.title")).click();
-  await captureWithText(page, "North side", "upcoming");
+  await captureWithText(page, "North side", "rounds-upcoming");
   await getButton(page, t("common.back")).click();
 
   const round = await createRound(admin, { sites, technicians, windows: WINDOWS });
   await skipStops(technician, round.stops.slice(0, 1), "Closed for exams");
   await expect(page.getByText("Closed for exams")).toBeVisible();
-  await captureWithText(page, t("rounds.deviceCount", { count: 24 }), "today");
+  await captureWithText(page, t("rounds.deviceCount", { count: 24 }), "rounds-today");
 
   await getButton(page, "Mill Lane Depot").click();
-  await captureWithText(page, t("rounds.deviceCount", { count: 1 }), "stop");
+  await captureWithText(page, t("rounds.deviceCount", { count: 1 }), "rounds-stop");
   await getButton(page, t("rounds.stop.skip")).click();
   await getButton(page, t("rounds.skip.confirm")).click();
-  await captureWithText(page, t("forms.required"), "skip");
+  await captureWithText(page, t("forms.required"), "rounds-skip");
   await getButton(page, t("common.close")).click();
 
   await getButton(page, t("rounds.today.viewRound")).click();
-  await captureWithText(page, technician.name, "detail");
+  await captureWithText(page, technician.name, "rounds-detail");
   await page
     .getByRole("tab", { name: t("rounds.detail.map") })
     .last()
@@ -70,7 +61,7 @@ test("a technician's day", async ({ admin, technician, openDevice, t, hasLongTex
   await getButton(page, t("common.back")).click();
 
   await skipStops(technician, round.stops, "Road closed");
-  await captureWithText(page, t("rounds.today.doneTitle"), "today-done");
+  await captureWithText(page, t("rounds.today.doneTitle"), "rounds-today-done");
 
   await createRound(admin, { sites: sites.slice(2, 3), technicians, date: getDate(-3) });
   await insertRow(technician, "interventions", { site_id: sites[0].id, equipment_ids: [] });
@@ -89,15 +80,15 @@ test("the office's week", async ({
   const sites = await createSites(admin, hasLongText);
   const page = await openDevice(admin);
   await page.getByRole("tab", { name: t("navigation.rounds") }).click();
-  await captureWithText(page, t("rounds.plan.title"), "week-empty");
+  await captureWithText(page, t("rounds.plan.title"), "rounds-week-empty");
 
   await getButton(page, t("rounds.plan.title")).click();
-  await captureWithText(page, t("rounds.plan.dueEyebrow"), "plan-settings");
+  await captureWithText(page, t("rounds.plan.dueEyebrow"), "rounds-plan-settings");
   await getButton(page, t("rounds.plan.propose")).click();
   await getButton(page, "Harbour Hotel").click();
-  await captureWithText(page, t("rounds.plan.leaveOut"), "plan-move");
+  await captureWithText(page, t("rounds.plan.leaveOut"), "rounds-plan-move");
   await page.getByRole("radio", { name: t("rounds.plan.leaveOut") }).click();
-  await captureWithText(page, t("rounds.plan.adjustHint"), "plan-proposal");
+  await captureWithText(page, t("rounds.plan.adjustHint"), "rounds-plan-proposal");
   await getButton(page, t("common.back")).click();
   await getButton(page, t("common.back")).click();
 
@@ -110,15 +101,19 @@ test("the office's week", async ({
   await skipStops(admin, [skippedStop], "Closed for exams");
   const start = { site_id, round_stop_id, equipment_ids: [] };
   await insertRow(technician, "interventions", start, deriveInterventionId(round_stop_id, 0));
-  await captureWithText(page, t("rounds.progress", { finishedCount: 1, stopCount: 4 }), "week");
+  await captureWithText(
+    page,
+    t("rounds.progress", { finishedCount: 1, stopCount: 4 }),
+    "rounds-week",
+  );
 
   await getButton(page, "Centre").click();
-  await captureWithText(page, t("rounds.detail.edit"), "detail-office");
+  await captureWithText(page, t("rounds.detail.edit"), "rounds-detail-office");
   await getButton(page, t("rounds.detail.edit")).click();
-  await captureWithText(page, t("rounds.editor.windowStart"), "editor");
+  await captureWithText(page, t("rounds.editor.windowStart"), "rounds-editor");
   const hotelCard = page.getByRole("group", { name: "Harbour Hotel" });
   await hotelCard.scrollIntoViewIfNeeded();
   await captureScreen(page, "rounds-editor-stops");
   await hotelCard.getByRole("button", { name: t("rounds.coverage.change") }).click();
-  await captureWithText(page, "22-88100", "editor-equipment");
+  await captureWithText(page, "22-88100", "rounds-editor-equipment");
 });

@@ -1,7 +1,15 @@
-import { captureScreen, expect, readOpenPdf, test } from "../support";
+import {
+  captureScreen,
+  captureWithText,
+  expect,
+  openTab,
+  pressButton,
+  readOpenPdf,
+  test,
+} from "../support";
 import { CAMERA_LAUNCH_OPTIONS, showEmptyFrame } from "../support/camera";
 import { createRound, getDate } from "../support/rounds";
-import { createSiteWithUnits, openTab, pressButton, submitCode } from "../support/scan";
+import { createSiteWithUnits, submitCode } from "../support/scan";
 
 const LONG_SUFFIX = " and International Conference Centre, East Wing";
 const SITES = [
@@ -24,11 +32,6 @@ function createHotel(admin, hasLongText) {
   ];
   const site = { name: `Harbour Hotel${suffix}`, address: "14 Quay Street", lat: 45.46, lng: 9.17 };
   return createSiteWithUnits(admin, units, site);
-}
-
-async function captureWithText(page, text, name) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
 }
 
 test("scanning", async ({ admin, technician, openDevice, t, hasLongText }) => {

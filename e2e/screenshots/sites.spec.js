@@ -1,4 +1,4 @@
-import { captureScreen, expect, insertRow, test } from "../support";
+import { captureWithText, expect, insertRow, pressButton, test } from "../support";
 import { getPastTimestamp, PRESSURE_ITEM, recordPressureCheck } from "../support/sites";
 
 const LONG_SUFFIX = " and International Conference Centre, East Wing";
@@ -54,73 +54,64 @@ async function createHotel(admin, suffix) {
   await insertRow(admin, "sites", { name: "Mill Lane Depot", address: "7 Mill Lane" });
 }
 
-function pressButton(page, name) {
-  return page.getByRole("button", { name }).filter({ visible: true }).last().click();
-}
-
-async function captureWithText(page, text, name) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, `sites-${name}`);
-}
-
 test("a new organisation", async ({ admin, openDevice, t }) => {
   const page = await openDevice(admin);
-  await captureWithText(page, t("sites.emptyTitle"), "empty");
+  await captureWithText(page, t("sites.emptyTitle"), "sites-empty");
 
   await pressButton(page, t("sites.add"));
   await pressButton(page, t("common.save"));
-  await captureWithText(page, t("forms.required"), "site-form-error");
+  await captureWithText(page, t("forms.required"), "sites-site-form-error");
   await page.getByRole("textbox", { name: t("sites.fields.name") }).fill("Harbour Hotel");
   await pressButton(page, t("common.save"));
-  await captureWithText(page, t("systems.emptyTitle"), "site-empty");
+  await captureWithText(page, t("systems.emptyTitle"), "sites-site-empty");
   await pressButton(page, t("systems.add"));
-  await captureWithText(page, t("systems.nameHint"), "system-form");
+  await captureWithText(page, t("systems.nameHint"), "sites-system-form");
 });
 
 test("a site and its equipment", async ({ admin, openDevice, t, hasLongText }) => {
   await createHotel(admin, hasLongText ? LONG_SUFFIX : "");
   const page = await openDevice(admin);
-  await captureWithText(page, t("firstRun.title"), "first-run");
+  await captureWithText(page, t("firstRun.title"), "sites-first-run");
   await pressButton(page, t("firstRun.hide"));
   await expect(page.getByText(t("firstRun.title"))).toBeHidden();
-  await captureWithText(page, "Mill Lane Depot", "list");
+  await captureWithText(page, "Mill Lane Depot", "sites-list");
 
   await pressButton(page, "Harbour Hotel");
-  await captureWithText(page, "Powder 6 kg", "site");
+  await captureWithText(page, "Powder 6 kg", "sites-site");
   await page.getByRole("tab", { name: t("sites.tabs.details") }).click();
-  await captureWithText(page, "facilities@example.com", "site-details");
+  await captureWithText(page, "facilities@example.com", "sites-site-details");
   await page.getByRole("tab", { name: t("sites.tabs.history") }).click();
-  await captureWithText(page, t("history.passedCount", { count: 1 }), "site-history");
+  await captureWithText(page, t("history.passedCount", { count: 1 }), "sites-site-history");
 
   await page.getByRole("tab", { name: t("sites.tabs.equipment") }).click();
   await pressButton(page, "CO₂ 5 kg");
-  await captureWithText(page, t("equipment.heroStates.defective"), "equipment-defective");
+  await captureWithText(page, t("equipment.heroStates.defective"), "sites-equipment-defective");
   await pressButton(page, t("common.back"));
   await pressButton(page, "Powder 6 kg");
   await expect(page.getByText(t("outcomes.passed")).first()).toBeAttached();
-  await captureWithText(page, TEMPLATE.name, "equipment");
+  await captureWithText(page, TEMPLATE.name, "sites-equipment");
   await page.getByRole("button", { name: t("equipment.retire") }).scrollIntoViewIfNeeded();
-  await captureWithText(page, t("outcomes.passed"), "equipment-history");
+  await captureWithText(page, t("outcomes.passed"), "sites-equipment-history");
   await pressButton(page, t("equipment.edit"));
-  await captureWithText(page, TEMPLATE.name, "equipment-form");
+  await captureWithText(page, TEMPLATE.name, "sites-equipment-form");
   await pressButton(page, t("common.back"));
   await pressButton(page, t("equipment.replace"));
-  await captureWithText(page, t("equipment.sections.schedule"), "equipment-replace");
+  await captureWithText(page, t("equipment.sections.schedule"), "sites-equipment-replace");
 });
 
 test("checklists", async ({ admin, openDevice, t }) => {
   const page = await openDevice(admin);
   await page.getByRole("tab", { name: t("navigation.more") }).click();
   await pressButton(page, t("navigation.checklists"));
-  await captureWithText(page, t("checklistTemplates.emptyTitle"), "checklists-empty");
+  await captureWithText(page, t("checklistTemplates.emptyTitle"), "sites-checklists-empty");
 
   await insertRow(admin, "checklist_templates", TEMPLATE);
-  await captureWithText(page, TEMPLATE.name, "checklists");
+  await captureWithText(page, TEMPLATE.name, "sites-checklists");
   await pressButton(page, TEMPLATE.name);
-  await captureWithText(page, "Corrosion visible", "checklist-editor");
+  await captureWithText(page, "Corrosion visible", "sites-checklist-editor");
   await pressButton(page, "Pressure");
-  await captureWithText(page, t("checklistTemplates.rangeHint"), "checklist-item");
+  await captureWithText(page, t("checklistTemplates.rangeHint"), "sites-checklist-item");
   await pressButton(page, t("common.close"));
   await pressButton(page, t("checklistTemplates.preview"));
-  await captureWithText(page, t("checklistTemplates.previewHint"), "checklist-preview");
+  await captureWithText(page, t("checklistTemplates.previewHint"), "sites-checklist-preview");
 });

@@ -27,7 +27,7 @@ export function createClip({ name, mimeType, seconds }) {
   return { name, mimeType, buffer: Buffer.concat([header, samples]) };
 }
 
-export function pressButton(page, name) {
+export function pressExactButton(page, name) {
   return page.getByRole("button", { name, exact: true }).click();
 }
 

@@ -4,8 +4,8 @@ import { buildBilling } from "../../mobile/src/domain/billing";
 import { deriveInterventionId, deriveInvoiceId } from "../../mobile/src/domain/derivedIds";
 import { buildPricedPart } from "../../mobile/src/domain/orders";
 import { expect, insertRow, pushEntries } from "./index";
+import { getButton } from "./locators";
 import { createRound } from "./rounds";
-import { getVisibleButton } from "./signing";
 
 export const GAUGE = { code: "PG-23", name: "Pressure gauge", unit_price_minor: 1500, stock: 38 };
 const SITE = {
@@ -28,24 +28,24 @@ export function expectKeyValue(page, label, value) {
 
 export async function openFromMore(page, t, labelKey) {
   await page.getByRole("tab", { name: t("navigation.more") }).click();
-  await getVisibleButton(page, t(labelKey)).click();
+  await getButton(page, t(labelKey)).click();
 }
 
 /** Goes from Today to the Parts tab of the current stop. */
 export async function openPartsTab(page, t) {
-  await getVisibleButton(page, t("rounds.stop.continue")).click();
+  await getButton(page, t("rounds.stop.continue")).click();
   await page.getByRole("tab", { name: t("interventions.tabs.parts") }).click();
 }
 
 export async function addPart(page, t, name = GAUGE.name) {
   await page.getByRole("searchbox", { name: t("parts.search") }).fill(name);
-  await getVisibleButton(page, t("parts.addNamed", { name })).click();
+  await getButton(page, t("parts.addNamed", { name })).click();
 }
 
 /** Types the amount on the open Collect payment screen, and submits it. */
 export async function submitPayment(page, t, amountText) {
   await page.getByRole("textbox", { name: t("collections.amount") }).fill(amountText);
-  await getVisibleButton(page, t("collections.record")).click();
+  await getButton(page, t("collections.record")).click();
 }
 
 export function addPartLines(member, interventionId, parts, qty = 2) {

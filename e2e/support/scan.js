@@ -1,4 +1,5 @@
 import { insertRow, pushEntries } from "./index";
+import { pressButton } from "./locators";
 
 /** Creates a site with one system. Each of `units` holds fields of one equipment. */
 export async function createSiteWithUnits(member, units, siteFields) {
@@ -17,18 +18,6 @@ export async function createSiteWithUnits(member, units, siteFields) {
   }));
   await pushEntries(member, entries);
   return site;
-}
-
-export function pressButton(page, name) {
-  return page.getByRole("button", { name }).filter({ visible: true }).last().click();
-}
-
-export function openTab(page, name) {
-  return page.getByRole("tab", { name, exact: true }).click();
-}
-
-export function getHeading(page, name) {
-  return page.getByRole("heading", { name }).filter({ visible: true });
 }
 
 /** Submits `code` in the scanner's manual entry, which must be showing. */

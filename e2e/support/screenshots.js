@@ -1,6 +1,6 @@
 import path from "node:path";
 
-import { test } from "@playwright/test";
+import { expect, test } from "@playwright/test";
 
 import { ROOT_DIRECTORY } from "../../dev/stack/paths";
 
@@ -17,4 +17,10 @@ export async function captureScreen(page, name) {
     path: path.join(ROOT_DIRECTORY, "artifacts/screenshots", variantName, `${name}.png`),
     animations: "disabled",
   });
+}
+
+/** Captures the screen once `text` is visible. */
+export async function captureWithText(page, text, name) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name);
 }

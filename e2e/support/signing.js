@@ -2,6 +2,7 @@ import { createHash, randomUUID } from "node:crypto";
 
 import { deriveInspectionId, deriveInterventionId } from "../../mobile/src/domain/derivedIds";
 import { expect, insertRow, pushEntries } from "./index";
+import { getButton } from "./locators";
 import { createRound, getDate } from "./rounds";
 
 const ITEMS = [
@@ -134,14 +135,10 @@ export async function createCompletedVisit({ admin, technician }, options = {}) 
   return { site, equipment, interventionId };
 }
 
-export function getVisibleButton(page, name) {
-  return page.getByRole("button", { name }).filter({ visible: true }).last();
-}
-
 /** Goes from Today to the Signature screen of the current stop. */
 export async function openSignature(page, t) {
-  await getVisibleButton(page, t("rounds.stop.continue")).click();
-  await getVisibleButton(page, t("interventions.signAndClose")).click();
+  await getButton(page, t("rounds.stop.continue")).click();
+  await getButton(page, t("interventions.signAndClose")).click();
   await expect(page.getByLabel(t("signature.padLabel"))).toBeVisible();
 }
 
@@ -163,6 +160,6 @@ export async function drawSignature(page, t) {
 export async function signAndClose(page, t, signerName = "Robin Example") {
   await page.getByRole("textbox", { name: t("signature.signerName") }).fill(signerName);
   await drawSignature(page, t);
-  await getVisibleButton(page, t("signature.confirm")).click();
+  await getButton(page, t("signature.confirm")).click();
   await expect(page.getByText(t("signature.closedTitle"))).toBeVisible({ timeout: 45_000 });
 }

@@ -1,8 +1,9 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { fireEvent, render, screen } from "@testing-library/react-native";
 import { useForm } from "react-hook-form";
 
+import { pressButton } from "../../../../dev/testing/pressButton";
 import { UiProvider } from "../../context/UiProvider";
 import { Screen } from "../common";
 import { buildFieldRules, FormScreen, FormSelectField, FormTextField } from ".";
@@ -44,11 +45,6 @@ function renderForm(saveValues = jest.fn()) {
       </NavigationContainer>
     </UiProvider>,
   );
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
 }
 
 function typeName(name) {

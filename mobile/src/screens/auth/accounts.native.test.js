@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { pressButton } from "../../../../dev/testing/pressButton";
 import { renderScreen } from "../../../../dev/testing/renderScreen";
 import { createTestStore, listOutboxEntries } from "../../../../dev/testing/testStore";
 import { updateProfile } from "../../actions/members";
@@ -18,10 +19,6 @@ const COLLEAGUE = {
   role: "technician",
   active: true,
 };
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function requestCode(post) {
   const options = { session: { user: null }, sessionController: { api: { post } } };

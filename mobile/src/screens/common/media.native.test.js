@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createAudioPlayer, requestRecordingPermissionsAsync } from "expo-audio";
 
+import { pressButton } from "../../../../dev/testing/pressButton";
 import { renderScreen } from "../../../../dev/testing/renderScreen";
 import { createTestStore, listOutboxEntries } from "../../../../dev/testing/testStore";
 import { AttachmentsTab } from "../../components/media/AttachmentsTab";
@@ -19,11 +20,6 @@ jest.mock("expo-camera", () => {
   }
   return { CameraView };
 });
-
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}
 
 describe("attachments", () => {
   const renderTab = (isEditable) =>

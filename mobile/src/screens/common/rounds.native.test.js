@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import * as Location from "expo-location";
 import { Linking, Platform } from "react-native";
 
+import { pressButton } from "../../../../dev/testing/pressButton";
 import { renderScreen } from "../../../../dev/testing/renderScreen";
 import { buildRoundRows, buildStop } from "../../../../dev/testing/roundRows";
 import { listOutboxEntries } from "../../../../dev/testing/testStore";
@@ -17,10 +18,6 @@ jest.mock("expo-location", () => ({
 }));
 
 beforeEach(() => jest.clearAllMocks());
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 describe("Today", () => {
   const renderToday = () => renderScreen(TodayScreen, { rows: buildRoundRows() });

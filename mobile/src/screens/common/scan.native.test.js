@@ -8,6 +8,7 @@ import {
   buildInterventionRows,
   INTERVENTION_ID,
 } from "../../../../dev/testing/interventionRows";
+import { pressButton } from "../../../../dev/testing/pressButton";
 import { renderScreen } from "../../../../dev/testing/renderScreen";
 import { createTestStore, listOutboxEntries, seedRows } from "../../../../dev/testing/testStore";
 import { writeValue } from "../../database/keyValues";
@@ -45,10 +46,6 @@ function setCameraPermission(permission) {
 async function scanCode(data) {
   const camera = await screen.findByTestId("barcode-camera");
   await act(async () => camera.props.onBarcodeScanned({ data, type: "qr" }));
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 beforeEach(() => setCameraPermission({ status: "granted", granted: true }));

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
+import { pressButton } from "../../../../dev/testing/pressButton";
 import { renderScreen } from "../../../../dev/testing/renderScreen";
 import { createTestStore, listOutboxEntries } from "../../../../dev/testing/testStore";
 import { DeadlineFormScreen } from "../office/DeadlineFormScreen";
@@ -19,10 +20,6 @@ const defect = {
   raised_at: "2027-01-04T10:00:00.000Z",
 };
 const rows = { sites: [site], equipment: [unit], defects: [defect] };
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-}
 
 test("Deadlines without equipment has nothing to monitor", async () => {
   await renderScreen(DeadlinesScreen);
@@ -66,7 +63,7 @@ test("the office closes a defect with a reason", async () => {
 
   fireEvent.press(await screen.findByRole("button", { name: "Close without repair" }));
   fireEvent.changeText(screen.getByLabelText("Reason"), "Reported twice");
-  pressButton("Close defect");
+  await pressButton("Close defect");
 
   expect(await screen.findByText("Closed without repair")).toBeOnTheScreen();
 });
@@ -77,7 +74,7 @@ test("a new deadline is due one interval from today", async () => {
 
   fireEvent.press(await screen.findByRole("button", { name: "Pressure test" }));
   fireEvent.changeText(screen.getByLabelText("Repeats every (months)"), "60");
-  pressButton("Save");
+  await pressButton("Save");
 
   await waitFor(async () =>
     expect(await listOutboxEntries(store)).toMatchObject([

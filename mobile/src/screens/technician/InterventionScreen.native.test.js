@@ -1,11 +1,4 @@
-import {
-  act,
-  fireEvent,
-  fireEventAsync,
-  screen,
-  waitFor,
-  within,
-} from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import * as ImagePicker from "expo-image-picker";
 import times from "lodash/times";
 
@@ -17,6 +10,7 @@ import {
   INSPECTION_ID,
   INTERVENTION_ID,
 } from "../../../../dev/testing/interventionRows";
+import { pressButton } from "../../../../dev/testing/pressButton";
 import { renderScreen } from "../../../../dev/testing/renderScreen";
 import { settleEntries } from "../../../../dev/testing/settleEntries";
 import { createTestStore, listOutboxEntries, seedRows } from "../../../../dev/testing/testStore";
@@ -41,10 +35,6 @@ function renderInspection(rows) {
     params: { inspectionId: INSPECTION_ID },
     rows: buildInterventionRows(rows),
   });
-}
-
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole("button", { name }));
 }
 
 async function expectPayloads(store, expectedPayloads) {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
+import { pressButton } from "../../../../dev/testing/pressButton";
 import { renderScreen } from "../../../../dev/testing/renderScreen";
 import {
   buildSealAnswer,
@@ -18,10 +19,6 @@ function renderSignature(rows = buildSignableVisit()) {
     params: { interventionId: INTERVENTION_ID },
     screens: { ReportDetail: ReportDetailScreen },
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 async function drawSignature() {

@@ -3,6 +3,7 @@ import { readdir } from "node:fs/promises";
 import times from "lodash/times";
 
 import { createSyncFixture, enqueueSite, enqueueTextFile } from "../../../dev/testing/syncFixture";
+import { PREFERENCE_KEY_PREFIX } from "../database/keyValues";
 
 const getSession = (device) => device.sessionState.getState();
 
@@ -90,6 +91,17 @@ test("sign-out with nothing unsent wipes the database and the files", async () =
   await device.relaunch();
 
   expect(getSession(device).status).toBe("signedOut");
+  expect(await listStoredFiles(device)).toEqual([]);
+});
+
+test("a stored preference does not keep the data after sign-out", async () => {
+  const { device } = await createSyncFixture();
+  await enqueueTextFile(device.store);
+  await device.sync();
+  await device.store.setDraft(`${PREFERENCE_KEY_PREFIX}firstRunCardHidden`, true);
+
+  await device.sessionController.signOut();
+
   expect(await listStoredFiles(device)).toEqual([]);
 });
 

@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
+import { PREFERENCE_KEY_PREFIX } from "../database/keyValues";
 import { ATTENTION_STATUSES_SQL } from "./outbox";
 
 /** The tables whose changes can alter the result of readSyncCounts. */
@@ -43,7 +44,10 @@ export function readSyncCounts(reader) {
 /** Whether wiping the store would lose anything that the server does not have. */
 export async function hasUnsentWork(reader) {
   const { pendingCount, attentionCount } = await readSyncCounts(reader);
-  const draftCount = await reader.queryValue("SELECT count(*) FROM drafts");
+  const draftCount = await reader.queryValue(
+    "SELECT count(*) FROM drafts WHERE key NOT LIKE ? || '%'",
+    [PREFERENCE_KEY_PREFIX],
+  );
   return pendingCount + attentionCount + draftCount > 0;
 }
 

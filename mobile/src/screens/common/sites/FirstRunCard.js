@@ -13,12 +13,13 @@ import {
   Text,
   Touchable,
 } from "../../../components/common";
+import { PREFERENCE_KEY_PREFIX } from "../../../database/keyValues";
 import { useAction } from "../../../hooks/useAction";
 import { useDraft } from "../../../queries/drafts";
 import { useSetupProgress } from "../../../queries/sites";
 import { createUseStyles } from "../../../styles";
 
-const HIDDEN_DRAFT_KEY = "firstRunCardHidden";
+const HIDDEN_DRAFT_KEY = `${PREFERENCE_KEY_PREFIX}firstRunCardHidden`;
 
 const hideCard = (store) => store.setDraft(HIDDEN_DRAFT_KEY, true);
 

@@ -19,7 +19,9 @@ export function createPresence(store, socket) {
 
   const findSubscription = (interventionId) =>
     subscriptions.findLast((subscription) => subscription.interventionId === interventionId);
-  const listInterventionIds = () => [...new Set(subscriptions.map((s) => s.interventionId))];
+  const listInterventionIds = () => [
+    ...new Set(subscriptions.map(({ interventionId }) => interventionId)),
+  ];
   const isJoined = (interventionId) => state.getState()[interventionId] !== undefined;
 
   function setMembers(interventionId, members) {

@@ -133,7 +133,7 @@ export async function createSyncEngine(store, { getToken }) {
     }
   }
 
-  /** Resets the backoff and syncs.  */
+  /** Resets the backoff and syncs. */
   function resumeSync() {
     if (isStarted && canSync()) {
       failureCount = 0;
@@ -183,7 +183,7 @@ export async function createSyncEngine(store, { getToken }) {
     realtime.disconnect();
   }
 
-  /** Ends the engine for good, and resolves when it no longer uses the store. */
+  /** Stops the engine permanently, and resolves when it no longer uses the store. */
   async function stop() {
     isStarted = false;
     isStopped = true;

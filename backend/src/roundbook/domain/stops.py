@@ -15,7 +15,6 @@ class StopState(StrEnum):
 
 
 FINISHED_STOP_STATES = frozenset({StopState.CLOSED, StopState.SKIPPED})
-STARTED_STOP_STATES = frozenset(StopState) - {StopState.PLANNED, StopState.SKIPPED}
 
 
 def get_stop_state(

@@ -1,7 +1,7 @@
 // Each function returns a PdfSource (see `usePdfActions`) in the app's current language.
-import { getDateInTimeZone } from "../../domain/dates";
 import { getDocumentReference } from "../../domain/reports";
 import { i18n } from "../../i18n";
+import { getToday } from "../../queries/today";
 import { loadLogoUri } from "../inlineImages";
 import { buildPdfFileName } from "../pdfFiles";
 import {
@@ -20,7 +20,7 @@ function buildPdfSource(fileNameParts, renderDocument, input) {
         ...input,
         language: i18n.language,
         timeZone: organisation.time_zone,
-        date: getDateInTimeZone(store.clock.now(), organisation.time_zone),
+        date: await getToday(store),
         logoUri: await loadLogoUri(store, organisation),
       });
     },

@@ -16,6 +16,3 @@ export function writeValue(transaction, table, key, value) {
     [key, JSON.stringify(value)],
   );
 }
-
-/** A draft whose key starts with this holds a display choice, not work, so sign-out wipes it. */
-export const PREFERENCE_KEY_PREFIX = "preference:";

@@ -3,7 +3,7 @@ import { readdir } from "node:fs/promises";
 import times from "lodash/times";
 
 import { createSyncFixture, enqueueSite, enqueueTextFile } from "../../../dev/testing/syncFixture";
-import { PREFERENCE_KEY_PREFIX } from "../database/keyValues";
+import { PREFERENCE_KEY_PREFIX } from "../domain/drafts";
 
 const getSession = (device) => device.sessionState.getState();
 

@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
-import { PREFERENCE_KEY_PREFIX } from "../database/keyValues";
+import { PREFERENCE_KEY_PREFIX } from "../domain/drafts";
 import { ATTENTION_STATUSES_SQL } from "./outbox";
 
 /** The tables whose changes can alter the result of readSyncCounts. */

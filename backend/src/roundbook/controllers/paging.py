@@ -28,7 +28,7 @@ def read_id_page(
     page_size: int,
 ) -> IdPage:
     """Return the ids that follow `cursor` in the table of `sort_column`."""
-    model = sort_column.class_
+    model: Any = sort_column.class_
     statement = (
         select(model.id)
         .where(model.org_id == org_id, *conditions)

@@ -13,7 +13,7 @@ import {
   Text,
   Touchable,
 } from "../../../components/common";
-import { PREFERENCE_KEY_PREFIX } from "../../../database/keyValues";
+import { PREFERENCE_KEY_PREFIX } from "../../../domain/drafts";
 import { useAction } from "../../../hooks/useAction";
 import { useDraft } from "../../../queries/drafts";
 import { useSetupProgress } from "../../../queries/sites";

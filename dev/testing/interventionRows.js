@@ -6,7 +6,7 @@ import { TEST_TIME, TEST_USER } from "./testStore";
 export const INTERVENTION_ID = "visit";
 export const INSPECTION_ID = deriveInspectionId(INTERVENTION_ID, "powder");
 
-export const ITEMS = [
+const ITEMS = [
   { key: "seal", label: "Seal intact", type: "bool", required: true },
   { key: "leak", label: "Leaks", type: "bool", required: true, expected_value: false },
   { key: "pressure", label: "Pressure", type: "number", unit: "bar", min: 12, max: 16 },

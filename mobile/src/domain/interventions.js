@@ -1,6 +1,6 @@
 import { isOfficeRole } from "./roles";
 
-export const UNFINISHED_STATUSES = ["open", "in_progress", "awaiting_signature"];
+const UNFINISHED_STATUSES = ["open", "in_progress", "awaiting_signature"];
 export const MAX_NOTES_LENGTH = 20_000;
 
 export function isUnfinished(intervention) {

@@ -1,7 +1,7 @@
 const MILLISECONDS_PER_MINUTE = 60_000;
 
 /** A running clock counts until `now`, an ISO timestamp. */
-export function getDurationMs(timeEntry, now) {
+function getDurationMs(timeEntry, now) {
   return Math.max(0, Date.parse(timeEntry.stopped_at ?? now) - Date.parse(timeEntry.started_at));
 }
 

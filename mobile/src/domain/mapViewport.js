@@ -8,7 +8,7 @@ import min from "lodash/min";
  * @typedef {{ x: number, y: number, zoom: number }} Viewport
  */
 
-export const MAX_ZOOM = 20;
+const MAX_ZOOM = 20;
 export const STREET_ZOOM = 15;
 export const CLUSTER_RADIUS = 50;
 export const MAX_CLUSTER_ZOOM = 17;

@@ -62,12 +62,12 @@ function divideHalfAwayFromZero(dividend, divisor) {
   return Number((2n * dividend + half) / (2n * divisor));
 }
 
-export function calculateLabourMinor(labourMinutes, labourRateMinor) {
+function calculateLabourMinor(labourMinutes, labourRateMinor) {
   return divideHalfAwayFromZero(BigInt(labourMinutes) * BigInt(labourRateMinor), MINUTES_PER_HOUR);
 }
 
 /** @param {string} taxRatePct A decimal string, such as "8.875". */
-export function calculateTaxMinor(netMinor, taxRatePct) {
+function calculateTaxMinor(netMinor, taxRatePct) {
   const [integerDigits, fractionDigits = ""] = taxRatePct.split(".");
   return divideHalfAwayFromZero(
     BigInt(netMinor) * BigInt(integerDigits + fractionDigits),

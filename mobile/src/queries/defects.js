@@ -69,7 +69,7 @@ export function useEquipmentDefects(equipmentId, interventionId = null) {
 }
 
 /** Returns the defect with its `equipment`, `site_name` and `photo_ids`, or null. */
-export function getDefectDetail(store, defectId) {
+function getDefectDetail(store, defectId) {
   return store.queryRow(
     `SELECT ${DEFECT_COLUMNS},
        (SELECT json_group_array(id) FROM attachments WHERE owner_id = d.id AND kind = 'photo')

@@ -23,7 +23,7 @@ async function findRow(store, table, rowId) {
  * Reads the rows that give an entry its meaning. Any of them may be null.
  * @param {{table: string, rowId: string, payload: object}} entry
  */
-export async function readEntryDetails(store, { table, rowId, payload }) {
+async function readEntryDetails(store, { table, rowId, payload }) {
   const storedRow = isSyncedTable(table) ? await findRow(store, table, rowId) : null;
   const row = { ...storedRow, ...payload, id: rowId };
   const findRelatedRow = async (relatedTable, relatedId) => {

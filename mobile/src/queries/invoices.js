@@ -41,7 +41,7 @@ export function getInvoice(store, invoiceId) {
   return findInvoice(store, "id", invoiceId);
 }
 
-export function getInterventionInvoice(store, interventionId) {
+function getInterventionInvoice(store, interventionId) {
   return findInvoice(store, "intervention_id", interventionId);
 }
 

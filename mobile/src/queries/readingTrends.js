@@ -4,7 +4,7 @@ import { useStoreQuery } from "./storeQuery";
 const MAX_INSPECTION_COUNT = 12;
 
 /** Returns the trends of a unit's latest signed inspections that are on the device. */
-export async function listReadingTrends(store, equipmentId) {
+async function listReadingTrends(store, equipmentId) {
   const inspections = await store.queryRows(
     `SELECT n.signed_at, v.data -> 'items' AS items_data,
        (SELECT json_group_array(json(data)) FROM checklist_answers WHERE inspection_id = n.id)

@@ -1,5 +1,5 @@
 /** One family per weight, because Android does not select weights of fonts loaded at run time. */
-export const fontFamilies = {
+const fontFamilies = {
   regular: "Rubik_400Regular",
   medium: "Rubik_500Medium",
   bold: "Rubik_700Bold",

@@ -10,7 +10,7 @@ const SETTLED_ENTRY_RETENTION_DAYS = 7;
 const HISTORY_RETENTION_DAYS = 45;
 const RETAINED_VISITS_PER_SITE = 3;
 const MAX_EVICTED_INTERVENTIONS_PER_RUN = 500;
-export const MAX_CACHED_FILE_BYTES = 500 * 1024 * 1024;
+const MAX_CACHED_FILE_BYTES = 500 * 1024 * 1024;
 /** Protects a file that is prepared, or shown, but not part of an entry. */
 const MIN_FILE_AGE_DAYS = 1;
 

@@ -9,7 +9,7 @@ test("the demo technician completes the next stop of the demo round", async ({
   t,
 }) => {
   test.slow();
-  const logins = DEMO_LOGINS.map((login) => ({ ...login, email: createUniqueEmail(login.key) }));
+  const logins = DEMO_LOGINS.map((login) => ({ ...login, email: createUniqueEmail(login.role) }));
   const { technician } = await loadDemoData(server, logins);
   const page = await openDevice(technician);
   const press = (name) => getButton(page, name).click();

@@ -144,3 +144,21 @@ test("deleting a round with unsaved edits returns to the week", async ({
 
   await expect(office.getByText("No rounds this week")).toBeVisible();
 });
+
+test("going back from an adjusted proposal asks first", async ({
+  dispatcher,
+  technician,
+  openDevice,
+}) => {
+  await createDueSite(dispatcher, HOTEL);
+  const office = await openRoundsTab(await openDevice(dispatcher));
+  await getButton(office, "Plan from deadlines").click();
+  await getButton(office, "Propose rounds").click();
+  await getButton(office, technician.name).click();
+  await office.getByRole("checkbox", { name: dispatcher.name }).click();
+  await getButton(office, "Done").click();
+
+  await getButton(office, "Back").click();
+
+  await expect(office.getByText("Discard your changes?")).toBeVisible();
+});

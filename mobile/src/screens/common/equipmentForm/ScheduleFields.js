@@ -10,8 +10,10 @@ import {
 } from "../../../components/forms";
 import { calculateNextDue } from "../../../domain/dates";
 import { parseReading } from "../../../domain/numberInput";
+import { isOfficeRole } from "../../../domain/roles";
 import { useFormat } from "../../../hooks/useFormat";
 import { useChecklistTemplates } from "../../../queries/checklistTemplates";
+import { useCurrentUser } from "../../../queries/users";
 import { useToday } from "../../../queries/useToday";
 
 /** Returns the due date that saving would give, or null while the interval is invalid. */
@@ -33,6 +35,7 @@ export function ScheduleFields({ equipment }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const today = useToday();
+  const { role } = useCurrentUser();
   const { setValue } = useFormContext();
   const { dirtyFields } = useFormState({ name: "interval_days" });
   const hasTypedInterval = Boolean(dirtyFields.interval_days);
@@ -62,7 +65,7 @@ export function ScheduleFields({ equipment }) {
           .map((template) => ({ value: template.id, label: template.name }))}
         rules={{ onChange: proposeInterval }}
       />
-      {!isPending && templates.length === 0 && <StarterChecklistsButton />}
+      {isOfficeRole(role) && !isPending && templates.length === 0 && <StarterChecklistsButton />}
       <FormNumberField
         isInteger
         name="interval_days"

@@ -17,10 +17,12 @@ export async function writeVisibleRows(transaction, table, changes) {
     ]);
   if (records.length > 0) {
     const columns = ["id", "seq", "data", ...Object.keys(derived)];
+    // Without MATERIALIZED, json_each would serialise each record again for every column.
     await transaction.write(
       table,
       `INSERT OR REPLACE INTO ${table} (${columns.join(", ")})
-       SELECT ${columns.map((_, index) => `value ->> ${index}`).join(", ")} FROM json_each(?)`,
+       WITH records AS MATERIALIZED (SELECT value FROM json_each(?))
+       SELECT ${columns.map((_, index) => `value ->> ${index}`).join(", ")} FROM records`,
       [JSON.stringify(records)],
     );
   }

@@ -84,7 +84,12 @@ export const SYNCED_TABLES = {
       "resolved_at",
     ],
     derived: { search_text: deriveSearchText("description") },
-    indexes: ["equipment_id, resolved_at", "site_id, resolved_at", "resolved_at, equipment_id"],
+    indexes: [
+      "equipment_id, resolved_at",
+      "site_id, resolved_at",
+      "resolved_at, equipment_id",
+      "resolved_at, severity, raised_at, id",
+    ],
     sparseIndexes: ["raised_intervention_id", "resolved_intervention_id"],
   },
   checklist_templates: { fields: ["name", "current_version_id", "retired_on"] },

@@ -6,7 +6,8 @@ const DEFECT_COLUMNS = "d.data, e.data AS equipment_data, s.name AS site_name";
 const DEFECT_SOURCE = `defects AS d CROSS JOIN equipment AS e ON e.id = d.equipment_id
   LEFT JOIN sites AS s ON s.id = d.site_id`;
 const IS_OPEN = "d.resolved_at IS NULL AND e.retired_on IS NULL";
-const URGENCY_ORDER = "d.severity = 'critical' DESC, d.severity = 'major' DESC, d.raised_at, d.id";
+// Alphabetically the severities are critical, major, minor, so an index can serve this order.
+const URGENCY_ORDER = "d.severity, d.raised_at, d.id";
 
 function buildSiteCondition(siteId) {
   return siteId ? { sql: "d.site_id = ?", params: [siteId] } : { sql: "1", params: [] };

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { Avatar, Icon, Text, Touchable } from "../../../components/common";
 import { VirtualList } from "../../../components/common/VirtualList";
 import { RoundProgressBar } from "../../../components/rounds/RoundProgressBar";
-import { ROUND_STATUS_LOOKS } from "../../../components/rounds/RoundStatusChip";
+import { ROUND_STATUS_APPEARANCES } from "../../../components/rounds/RoundStatusChip";
 import { useRoundText } from "../../../components/rounds/useRoundText";
 import { useFormat } from "../../../hooks/useFormat";
 import { useUsersById } from "../../../queries/users";
@@ -106,7 +106,7 @@ function RoundTile({ round, cellLabel }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatStopSummary } = useRoundText();
-  const { tone, icon } = ROUND_STATUS_LOOKS[round.status];
+  const { tone, icon } = ROUND_STATUS_APPEARANCES[round.status];
   const { fill } = useTheme().tones[tone];
   const title = round.name ?? round.stops[0]?.site.name ?? t("rounds.round");
   const summary = formatStopSummary(round);

@@ -1,6 +1,9 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
-/** Waits for the button, presses it and flushes the updates that follow. */
+/** Presses the button once it shows. Its handler is not awaited: it may wait for a dialog. */
 export async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole("button", { name }));
+  const button = await screen.findByRole("button", { name });
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }

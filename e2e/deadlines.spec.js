@@ -73,9 +73,9 @@ test("Deadlines and the register agree on a passed, a failed and an unreached un
     .poll(() => readDeadlineList(page, LIST_PATTERN))
     .toEqual([
       "Overdue",
-      expect.stringMatching(/22-88102 Not reached 5 days/),
+      expect.stringMatching(/22-88102\s+Harbour Hotel Not reached 5 days/),
       "Defective or not reached",
-      expect.stringMatching(/22-88101 Defective/),
+      expect.stringMatching(/22-88101\s+Harbour Hotel Defective/),
       "Later",
       expect.stringMatching(/22-88100/),
     ]);

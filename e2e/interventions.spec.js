@@ -192,6 +192,7 @@ test("work refused by a cancelled intervention moves to a follow-up", async ({
   await expect(getSyncBadge(page)).toContainText("attention");
 
   await getSyncBadge(page).click();
+  await expect(page.getByRole("img", { name: "1 photo" })).toBeVisible();
   await page.getByRole("button", { name: "Move to a follow-up" }).click();
   await page.getByRole("button", { name: "Start intervention" }).click();
 

@@ -85,7 +85,7 @@ test("a visit signed offline is invoiced and mailed after reconnecting", async (
   await goOffline(page);
   await openSignature(page, t);
   await signAndClose(page, t);
-  await expect(page.getByText("Number pending")).toBeVisible();
+  await expect(getButton(page, "Invoice for €85.40 Number pending")).toBeVisible();
   await getButton(page, /^Report/).click();
   await getButton(page, "Open PDF").click();
   const offlinePdf = await readOpenPdf(page);

@@ -42,6 +42,8 @@ export const test = baseTest.extend({
       return page;
     });
 
+    // An offline device may still be loading a file through its route handler.
+    await Promise.all(contexts.map((context) => context.unrouteAll({ behavior: "ignoreErrors" })));
     await Promise.all(contexts.map((context) => context.close()));
     expect(pageErrors, "uncaught errors in the app").toEqual([]);
   },

@@ -33,6 +33,9 @@ function createNativeProject(platformName) {
     roots,
     modulePathIgnorePatterns,
     testMatch: ["**/*.native.test.js"],
+    // StatusBar clears its last immediate on unmount. Passing a fake one to the real clearImmediate
+    // corrupts Node's counter, after which no immediate runs in that worker.
+    fakeTimers: { doNotFake: ["setImmediate", "clearImmediate"] },
     resolver: "react-native-worklets/jest/resolver",
     setupFilesAfterEnv: ["<rootDir>/dev/jest/setupNativeMocks.js"],
     transformIgnorePatterns: [
@@ -46,6 +49,8 @@ function createNativeProject(platformName) {
 module.exports = {
   // The first render of a screen includes compiling its modules when the cache is cold.
   testTimeout: 120_000,
+  // The default leaves one core idle, which halves the speed on two cores.
+  maxWorkers: "100%",
   projects: [
     {
       displayName: "node",

@@ -25,8 +25,8 @@ const UNUSED_SETTINGS = {
 
 function readOpenApiDocument() {
   const output = execFileSync(
-    path.join(ROOT_DIRECTORY, "backend/.venv/bin/flask"),
-    ["--app", "roundbook", "spec", "--format", "json"],
+    path.join(ROOT_DIRECTORY, "backend/.venv/bin/python"),
+    ["-m", "flask", "--app", "roundbook", "spec", "--format", "json"],
     { env: { ...process.env, ...UNUSED_SETTINGS }, encoding: "utf8", maxBuffer: Infinity },
   );
   return JSON.parse(output);

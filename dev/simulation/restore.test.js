@@ -25,6 +25,8 @@ const COMPARED_TABLES = [
   ...["checklist_answers", "time_entries", "attachments", "reports", "invoices", "collections"],
 ];
 const PHOTO_SOURCE = { text: "Pixels", kind: "photo", fileName: "a.jpg", mimeType: "image/jpeg" };
+// `poetry -C backend install` writes scripts that run only from the backend directory.
+const FLASK_FUNCTION = 'flask() { python -m flask "$@"; }';
 
 let server, backupDirectory, devices, rowsBeforeRestore;
 
@@ -32,7 +34,7 @@ async function runDocumentedCommands(heading) {
   const manual = await readFile(path.join(ROOT_DIRECTORY, "docs/backup.md"), "utf8");
   const [, script] = manual.split(`## ${heading}\n`)[1].match(/```sh\n([^`]+)```/);
   const searchPath = `${VIRTUALENV_BIN_DIRECTORY}${path.delimiter}${process.env.PATH}`;
-  await promisify(execFile)("sh", ["-ec", script], {
+  await promisify(execFile)("sh", ["-ec", `${FLASK_FUNCTION}\n${script}`], {
     cwd: backupDirectory,
     env: { ...process.env, ...server.environment, PATH: searchPath },
   });

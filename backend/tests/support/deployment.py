@@ -43,9 +43,9 @@ class Deployment:
         self.app.before_request(self._forward_request)
 
         def create_daemon(name, command_line, is_ready):
-            program, *arguments = command_line.split()
+            # `poetry -C backend install` writes scripts that run only from the backend directory.
             return Daemon(
-                [bin_directory / program, *arguments],
+                [bin_directory / "python", "-m", *command_line.split()],
                 directory / f"{name}.log",
                 is_ready,
                 cwd=directory,

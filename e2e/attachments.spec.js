@@ -9,6 +9,7 @@ import {
 } from "./support";
 import {
   createClip,
+  createVideo,
   MANUAL,
   openAttachmentsTab,
   pickFile,
@@ -20,7 +21,7 @@ let page;
 
 test.beforeEach(async ({ admin, technician, secondTechnician, openDevice, t }) => {
   await createStop(admin, [technician, secondTechnician]);
-  page = await openDevice(technician, { permissions: ["microphone"] });
+  page = await openDevice(technician, { permissions: ["camera", "microphone"] });
   await openAttachmentsTab(page, t);
   await waitForUpToDate(page);
 });
@@ -63,6 +64,20 @@ test("a rotated 4032×3024 photo reaches a colleague as an upright 1536×2048 JP
     responseType: "arraybuffer",
   });
   expect(Buffer.from(data).toString("hex", 0, 3)).toBe("ffd8ff");
+});
+
+test("a video plays on a colleague's device", async ({ secondTechnician, openDevice, t }) => {
+  await pickFile(page, "Gallery", await createVideo(page));
+  await expect
+    .poll(() => pullRows(secondTechnician, "attachments"))
+    .toMatchObject([{ kind: "video", upload_state: "uploaded" }]);
+
+  const secondPage = await openDevice(secondTechnician);
+  await openAttachmentsTab(secondPage, t);
+  await secondPage.getByRole("button", { name: /^pump\.webm/ }).click();
+  await secondPage.locator("video").evaluate((video) => video.play());
+
+  await expect(secondPage.locator("video")).toHaveJSProperty("ended", true);
 });
 
 test("an audio clip recorded offline uploads and plays", async ({ technician }) => {

@@ -39,3 +39,17 @@ export async function openAttachmentsTab(page, t) {
   await openStop(page, t);
   await page.getByRole("tab", { name: t("interventions.tabs.attachments") }).click();
 }
+
+/** Returns one second of the fake camera's picture as a WebM file. */
+export async function createVideo(page) {
+  const bytes = await page.evaluate(async () => {
+    const stream = await navigator.mediaDevices.getUserMedia({ video: true });
+    const recorder = new MediaRecorder(stream, { mimeType: "video/webm" });
+    recorder.start();
+    setTimeout(() => recorder.stop(), 1000);
+    const { data } = await new Promise((resolve) => (recorder.ondataavailable = resolve));
+    stream.getTracks().forEach((track) => track.stop());
+    return [...new Uint8Array(await data.arrayBuffer())];
+  });
+  return { name: "pump.webm", mimeType: "video/webm", buffer: Buffer.from(bytes) };
+}

@@ -15,7 +15,7 @@ const HALO_RADIUS = 30;
 const STROKE_WIDTH = 3.5;
 // Markers shrink and drop their labels where each has less room than this square.
 const MIN_LABELLED_MARKER_SPACING = 48;
-const MAX_LABEL_COUNT = 200;
+const MAX_LABEL_COUNT = 300;
 
 function toPixels({ x, y }, size) {
   return { x: x * size.width, y: y * size.height };

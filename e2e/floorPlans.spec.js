@@ -1,6 +1,7 @@
 import { expect, goOffline, goOnline, pullRows, test, waitForUpToDate } from "./support";
 import { pickFile, pressExactButton } from "./support/attachments";
 import {
+  createPlanImage,
   dragOnPlan,
   fetchRevisions,
   getCanvas,
@@ -177,4 +178,19 @@ test("an added plan keeps 4096 pixels, and the office can delete it", async ({
   await pressExactButton(page, "Delete");
   await expect(page.getByRole("button", { name: /Basement/ })).toBeVisible();
   await expect.poll(() => pullRows(admin, "floor_plans")).toHaveLength(1);
+});
+
+test("a plan added as a PNG stays a PNG", async ({ admin, browser, openDevice, t }) => {
+  const page = await openDevice(admin);
+  await openSitePlans(page, t);
+  await pressExactButton(page, "Add floor plan");
+  await page.getByRole("textbox", { name: "Name" }).fill("Roof");
+  await pickFile(page, "Gallery", await createPlanImage(browser));
+  await expect(page.getByRole("img", { name: "Image of the plan" })).toBeVisible();
+
+  await pressExactButton(page, "Save");
+
+  await expect
+    .poll(() => pullRows(admin, "attachments"))
+    .toContainEqual(expect.objectContaining({ file_name: "plan.png", mime_type: "image/png" }));
 });

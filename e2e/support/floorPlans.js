@@ -16,7 +16,7 @@ const PLAN_SVG = `<body style="margin: 0"><svg width="900" height="1100" display
 
 /** Returns a PNG of a basement, for chooseFile. */
 export async function createPlanImage(browser) {
-  const page = await browser.newPage({ viewport: PLAN_SIZE });
+  const page = await browser.newPage({ viewport: PLAN_SIZE, colorScheme: "light" });
   await page.setContent(PLAN_SVG);
   const buffer = await page.screenshot();
   await page.close();

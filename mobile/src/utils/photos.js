@@ -1,6 +1,7 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 
 import { CodedError } from "../domain/errors";
+import { MAX_PLAN_EDGE_PX } from "../domain/floorPlans";
 import { getScaledSize, MAX_PHOTO_EDGE_PX } from "../domain/photos";
 
 const JPEG_OPTIONS = { format: SaveFormat.JPEG, compress: 0.8 };
@@ -37,9 +38,19 @@ export async function convertToPhotoSource(asset, maxEdgePx = MAX_PHOTO_EDGE_PX)
   }
 }
 
-/** Like `convertToPhotoSource`, but makes a PNG, which keeps a logo's transparency. */
-export async function convertToLogoSource(asset) {
-  const { uri, width, height } = await saveScaledImage(asset.uri, MAX_LOGO_EDGE_PX, PNG_OPTIONS);
-  const fileName = "logo.png";
+async function convertToPngSource(asset, maxEdgePx, fileName) {
+  const { uri, width, height } = await saveScaledImage(asset.uri, maxEdgePx, PNG_OPTIONS);
   return { sourceUri: uri, kind: "photo", fileName, mimeType: "image/png", width, height };
+}
+
+/** Like `convertToPhotoSource`, but makes a PNG, which keeps a logo's transparency. */
+export function convertToLogoSource(asset) {
+  return convertToPngSource(asset, MAX_LOGO_EDGE_PX, "logo.png");
+}
+
+/** Keeps a PNG as a PNG, because JPEG would turn a drawing's transparent background black. */
+export function convertToPlanSource(asset) {
+  return asset.mimeType === "image/png"
+    ? convertToPngSource(asset, MAX_PLAN_EDGE_PX, "plan.png")
+    : convertToPhotoSource(asset, MAX_PLAN_EDGE_PX);
 }

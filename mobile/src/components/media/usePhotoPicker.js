@@ -10,7 +10,7 @@ const PICKER_OPTIONS = { mediaTypes: ["images"] };
  * Takes or picks a photo and passes it to `onPhoto` as the argument of `store.prepareAttachment`.
  * `cameraDenial` is the refused permission, for CameraDeniedNotice, or null.
  */
-export function usePhotoPicker(onPhoto, { maxEdgePx } = {}) {
+export function usePhotoPicker(onPhoto, { convertAsset = convertToPhotoSource } = {}) {
   const [cameraDenial, setCameraDenial] = useState(null);
   const [isSaving, setIsSaving] = useState(false);
 
@@ -20,7 +20,7 @@ export function usePhotoPicker(onPhoto, { maxEdgePx } = {}) {
       if (!assets) return;
       setCameraDenial(null);
       setIsSaving(true);
-      await onPhoto(await convertToPhotoSource(assets[0], maxEdgePx));
+      await onPhoto(await convertAsset(assets[0]));
     } catch (error) {
       showErrorToast(error);
     } finally {

@@ -5,14 +5,14 @@ import { Button, Column, Row } from "../../../components/common";
 import { Field } from "../../../components/forms";
 import { CameraDeniedNotice } from "../../../components/media/PhotoButtons";
 import { usePhotoPicker } from "../../../components/media/usePhotoPicker";
-import { MAX_PLAN_EDGE_PX } from "../../../domain/floorPlans";
 import { createUseStyles } from "../../../styles";
+import { convertToPlanSource } from "../../../utils/photos";
 
 /** A form field whose value is the argument of `store.prepareAttachment`, or null. */
 export function PlanImageField({ label, hint, error, value, onChange }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const picker = usePhotoPicker(onChange, { maxEdgePx: MAX_PLAN_EDGE_PX });
+  const picker = usePhotoPicker(onChange, { convertAsset: convertToPlanSource });
   return (
     <Field label={label} hint={hint} error={error}>
       <Column>

@@ -1,12 +1,25 @@
 """Entry point of `celery -A roundbook.worker worker` and `celery -A roundbook.worker beat`."""
 
+from contextlib import suppress
+
 from celery import Celery
 from celery.schedules import crontab
+from celery.worker.consumer import Consumer
 
 from roundbook.app import create_app
 
+
+class ReconnectingConsumer(Consumer):
+    def on_connection_error_after_connected(self, exc: Exception) -> None:
+        # With an unacknowledged task, closing kombu's lost connection raises AttributeError,
+        # which would end the worker instead of reconnecting it.
+        with suppress(AttributeError):
+            super().on_connection_error_after_connected(exc)
+
+
 app: Celery = create_app().extensions["celery"]
 app.conf.update(
+    worker_consumer=ReconnectingConsumer,
     imports=["roundbook.tasks"],
     beat_schedule={
         "enqueue_due_deliveries": {

@@ -70,6 +70,25 @@ def test_code_can_be_requested_again_as_soon_as_redis_is_back(stack, app, mailbo
     assert client.post("/auth/sessions", json={"email": email, "code": code}).status_code == 200
 
 
+def test_worker_survives_losing_redis_during_a_task(stack, app, mailbox, request):
+    # The stalled task would otherwise retry during a later test.
+    request.addfinalizer(stack.worker.kill)
+    client, email = app.test_client(), create_unique_email()
+    mailbox.is_stalled = True
+    client.post("/auth/codes", json={"email": create_unique_email()})
+    wait_until(lambda: mailbox.attempt_count)
+    log_length = len(stack.worker.read_log())
+    stack.redis.kill()
+    wait_until(lambda: "Connection to broker lost" in stack.worker.read_log()[log_length:])
+    mailbox.is_stalled = False
+
+    stack.redis.restart()
+
+    wait_until(lambda: client.post("/auth/codes", json={"email": email}).status_code == 202)
+    wait_until(lambda: mailbox.get_messages(email))
+    assert stack.worker.process.poll() is None
+
+
 def test_invitation_without_redis_answers_503(stack, admin_client):
     stack.redis.kill()
 

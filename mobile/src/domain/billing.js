@@ -2,17 +2,26 @@ import pick from "lodash/pick";
 
 import { getDateInTimeZone } from "./dates";
 import { deriveInvoiceId } from "./derivedIds";
+import { CodedError } from "./errors";
 import { sumLabourMinutes } from "./labour";
 import { calculateEstimate } from "./money";
 
 const LINE_FIELDS = ["id", "part_id", "code", "name", "qty", "unit_price_minor"];
 const TOTAL_FIELDS = ["net_minor", "tax_minor", "total_minor"];
 
+/** False for a former safety manager until the pull that follows the role change. */
+export function hasRates(organisation) {
+  return organisation.labour_rate_minor !== null;
+}
+
 /**
  * Prices a visit: its billable part lines, and its labour with running clocks counted until `now`.
  * Signing stores the result as `report_contents.billing`, and the invoice repeats it.
  */
 export function buildBilling({ organisation, site, partLines, timeEntries, now }) {
+  if (!hasRates(organisation)) {
+    throw new CodedError("rates_not_synced", "organisation.labour_rate_minor is null");
+  }
   const pricedWork = {
     lines: partLines.filter((line) => line.is_billable).map((line) => pick(line, LINE_FIELDS)),
     labour_minutes: sumLabourMinutes(timeEntries, now),

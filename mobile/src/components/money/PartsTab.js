@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { setInterventionBillable } from "../../actions/interventions";
 import { addPartLine } from "../../actions/partLines";
 import { buildEstimatePdfSource } from "../../documents/money/pdfSources";
-import { buildBilling } from "../../domain/billing";
+import { buildBilling, hasRates } from "../../domain/billing";
 import { isUnfinished } from "../../domain/interventions";
 import { useAction } from "../../hooks/useAction";
 import { useLabour } from "../../hooks/useLabour";
@@ -37,6 +37,7 @@ function useEstimate(intervention, site, partLines) {
   const organisation = useOrganisation();
   const { timeEntries, now } = useLabour(intervention.id);
   if (!site || !intervention.is_billable || !isUnfinished(intervention)) return null;
+  if (!hasRates(organisation)) return null;
   return buildBilling({ organisation, site, partLines, timeEntries, now });
 }
 

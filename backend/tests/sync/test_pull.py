@@ -8,7 +8,7 @@ from roundbook.database.models import Part, Round, RoundStop, Site, SyncCounter,
 from roundbook.domain.enums import InterventionStatus, Role, RoundStatus
 from roundbook.sync.context import open_write
 from roundbook.sync.pull import PAGE_SIZE
-from tests.support.client import get_payloads
+from tests.support.client import build_entry, get_payloads
 
 
 def add_time_entry(organisation, intervention, started_at=None):
@@ -144,6 +144,16 @@ def get_expiry_reason(client, cursor):
     response = client.get("/sync/pull", query_string={"since": cursor})
     assert (response.status_code, response.json["code"]) == (409, "cursor_expired")
     return response.json["details"]["reason"]
+
+
+def test_role_changed_and_changed_back_expires_the_cursor(admin_client, safety_manager_client):
+    cursor = safety_manager_client.pull_page()["cursor"]
+
+    for role in (Role.TECHNICIAN, Role.SAFETY_MANAGER):
+        entry = build_entry("users", "update", {"role": role}, safety_manager_client.user.id)
+        admin_client.push_entry(entry)
+
+    assert get_expiry_reason(safety_manager_client, cursor) == "role"
 
 
 def test_role_change_expires_the_cursor(organisation, technician_client):

@@ -47,6 +47,8 @@ def update_user(context: WriteContext, row_id: UUID, payload: UserUpdate) -> Non
     if is_access_change:
         context.require_role(ADMIN_ROLES)
 
+    if values.get("role", user.role) != user.role:
+        user.role_change_count += 1
     context.update(user, values)
 
     if is_access_change:

@@ -3,7 +3,7 @@
 from typing import NamedTuple
 from uuid import UUID
 
-from roundbook.database.models import SyncCounter
+from roundbook.database.models import SyncCounter, User
 from roundbook.domain.enums import Role
 from roundbook.errors.base import InvalidRequestError
 from roundbook.errors.sync import CursorExpiredError
@@ -13,6 +13,7 @@ from roundbook.sync.tables import SYNCED_TABLES
 class Cursor(NamedTuple):
     epoch: UUID
     role: Role
+    role_change_count: int
     # The position in the change feed. A first sync reads the rows up to it, without old history.
     seq: int
     # During a first sync, the table that it has reached and the last `seq` read from that table.
@@ -27,12 +28,17 @@ class Cursor(NamedTuple):
         return ".".join(map(str, self))
 
 
-def decode_cursor(text: str, counter: SyncCounter, role: Role) -> Cursor:
+def decode_cursor(text: str, counter: SyncCounter, user: User) -> Cursor:
     """Parse `text` and check that it still describes what the server would send."""
     try:
-        epoch, cursor_role, seq, table_name, table_seq = text.split(".")
+        epoch, role, role_change_count, seq, table_name, table_seq = text.split(".")
         cursor = Cursor(
-            UUID(epoch), Role(cursor_role), abs(int(seq)), table_name, abs(int(table_seq))
+            UUID(epoch),
+            Role(role),
+            int(role_change_count),
+            abs(int(seq)),
+            table_name,
+            abs(int(table_seq)),
         )
         if cursor.is_first_sync and table_name not in SYNCED_TABLES:
             raise ValueError(table_name)
@@ -40,7 +46,7 @@ def decode_cursor(text: str, counter: SyncCounter, role: Role) -> Cursor:
         raise InvalidRequestError(fields={"since": ["Not a cursor of this API."]}) from None
     if cursor.epoch != counter.epoch:
         raise CursorExpiredError(reason="epoch", epoch=counter.epoch)
-    if cursor.role != role:
+    if (cursor.role, cursor.role_change_count) != (user.role, user.role_change_count):
         raise CursorExpiredError(reason="role", epoch=counter.epoch)
     if max(cursor.seq, cursor.table_seq) > counter.seq:
         raise CursorExpiredError(reason="seq", epoch=counter.epoch)

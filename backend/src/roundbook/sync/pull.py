@@ -72,7 +72,7 @@ def _read_first_sync_page(user: User, cursor: Cursor) -> tuple[list[RowChange], 
         )
         if len(changes) == PAGE_SIZE:
             return changes, cursor._replace(table_name=table.name, table_seq=changes[-1].seq)
-    return changes, Cursor(cursor.epoch, cursor.role, cursor.seq)
+    return changes, cursor._replace(table_name="", table_seq=0)
 
 
 @cache
@@ -130,9 +130,15 @@ def pull_changes(user: User, since: str | None) -> dict[str, Any]:
     counter = db.session.get_one(SyncCounter, user.org_id)
     head = counter.seq
     if since:
-        cursor = decode_cursor(since, counter, user.role)
+        cursor = decode_cursor(since, counter, user)
     else:
-        cursor = Cursor(counter.epoch, user.role, head, table_name=next(iter(SYNCED_TABLES)))
+        cursor = Cursor(
+            counter.epoch,
+            user.role,
+            user.role_change_count,
+            head,
+            table_name=next(iter(SYNCED_TABLES)),
+        )
     changes: list[RowChange] = []
     if cursor.is_first_sync:
         changes, cursor = _read_first_sync_page(user, cursor)

@@ -32,6 +32,8 @@ class User(SyncedRow):
     name: Mapped[str]
     email: Mapped[str] = mapped_column(unique=True)
     role: Mapped[Role]
+    # Part of the pull cursor, so that a role that is changed and changed back still expires it.
+    role_change_count: Mapped[int] = mapped_column(default=0)
     active: Mapped[bool] = mapped_column(default=True)
     language: Mapped[Language] = mapped_column(default=Language.EN)
     is_digest_enabled: Mapped[bool] = mapped_column(default=True)

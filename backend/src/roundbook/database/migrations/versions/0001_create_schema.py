@@ -242,6 +242,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("role_change_count", sa.Integer(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column(
             "language",

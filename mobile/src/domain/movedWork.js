@@ -3,6 +3,7 @@
 import isEqual from "lodash/isEqual";
 import mapValues from "lodash/mapValues";
 import uniq from "lodash/uniq";
+import uniqBy from "lodash/uniqBy";
 
 import { deriveInspectionId } from "./derivedIds";
 
@@ -123,10 +124,12 @@ function keepMovedPhotos(answer, movedAttachmentIds) {
   return { ...answer, value: answer.value.filter((id) => movedAttachmentIds.includes(id)) };
 }
 
+/** An entry that was moved before holds two insert patches for each of its attachments. */
 function listAttachments(patches) {
-  return patches
+  const attachments = patches
     .filter(({ table, op }) => table === "attachments" && op === "insert")
     .map(({ values }) => values);
+  return uniqBy(attachments, "id");
 }
 
 /**

@@ -1,6 +1,7 @@
 """Entry point of `celery -A roundbook.worker worker` and `celery -A roundbook.worker beat`."""
 
 from contextlib import suppress
+from typing import Any
 
 from celery import Celery
 from celery.schedules import crontab
@@ -10,9 +11,19 @@ from roundbook.app import create_app
 
 
 class ReconnectingConsumer(Consumer):
+    """Survives losing Redis while a task is unacknowledged.
+
+    kombu raises AttributeError when it closes the lost connection, and when it acknowledges that
+    task on it later. Either would end the worker instead of reconnecting it.
+    """
+
+    connection_errors: tuple[type[Exception], ...]
+
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        self.connection_errors += (AttributeError,)
+
     def on_connection_error_after_connected(self, exc: Exception) -> None:
-        # With an unacknowledged task, closing kombu's lost connection raises AttributeError,
-        # which would end the worker instead of reconnecting it.
         with suppress(AttributeError):
             super().on_connection_error_after_connected(exc)
 
